@@ -1,0 +1,112 @@
+// Draws the app's icons from the real Figure, and contact sheets of all the art into .cache/art/.
+import { existsSync } from "node:fs";
+import { createRequire } from "node:module";
+import { delimiter, dirname, join, resolve } from "node:path";
+import { fileURLToPath } from "node:url";
+import { compileFunction } from "node:vm";
+
+import { transformFileSync } from "@babel/core";
+import { chromium } from "playwright-core";
+import { createElement } from "react";
+import { renderToStaticMarkup } from "react-dom/server";
+
+const ROOT = fileURLToPath(new URL("..", import.meta.url));
+const IMAGES = "src/shared/assets/images";
+const SHEETS = ".cache/art";
+
+// The art uses only elements that have a twin in the browser's SVG.
+const TWINS = {
+  "react-native": { View: ({ children }) => children },
+  "react-native-svg": {
+    __esModule: true,
+    default: "svg",
+    G: "g",
+    Path: "path",
+    Circle: "circle",
+    Ellipse: "ellipse",
+  },
+};
+
+function load(name, from = ROOT) {
+  if (!name.startsWith(".")) return TWINS[name] ?? createRequire(import.meta.url)(name);
+  const file = [".js", ".jsx"].map((ending) => resolve(from, name + ending)).find(existsSync);
+  const { code } = transformFileSync(file, { configFile: false, presets: ["babel-preset-expo"] });
+  const exports = {};
+  compileFunction(code, ["exports", "require"])(exports, (next) => load(next, dirname(file)));
+  return exports;
+}
+
+const Figure = load("./src/features/outfit/components/figure/Figure").default;
+const ConditionIcon = load("./src/features/weather/components/ConditionIcon").default;
+const { THEME_IDS, paletteOf } = load("./src/shared/styles/themes");
+const { CONDITION_CODES } = load("./contract/conditions");
+
+const BANDS = ["heavyCoat", "warmCoat", "jacket", "lightJacket", "tShirt", "lightClothing", null];
+const EXTRAS = ["umbrella", "windproof", "snow", "ice", "thunder", "sunscreen"];
+const MIXES = EXTRAS.reduce((all, extra) => [...all, ...all.map((mix) => [...mix, extra])], [[]]);
+const PALETTES = THEME_IDS.flatMap((id) => [paletteOf(id, "light"), paletteOf(id, "dark")]);
+const [LIGHT, DARK] = PALETTES;
+
+const draw = (component, props) => renderToStaticMarkup(createElement(component, props));
+const figure = (band, extras, palette, size) => draw(Figure, { band, extras, palette, size });
+const row = (ground, cells) =>
+  `<div style="display:flex;gap:8px;padding:8px;background:${ground}">${cells.join("")}</div>`;
+const bandRow = (palette, size, extrasAt) =>
+  row(
+    palette.page,
+    BANDS.map((band, i) => figure(band, extrasAt(i), palette, size)),
+  );
+
+function iconRows(palette, size, onAccent) {
+  const ground = onAccent
+    ? `linear-gradient(90deg,${palette.accent},${palette.glow})`
+    : palette.page;
+  const looks = [
+    ...[...CONDITION_CODES, null].map((code) => [code, true]),
+    ...[false, null].flatMap((isDay) => [0, 1, 2, 81, 85].map((code) => [code, isDay])),
+  ];
+  const cells = looks.map(([code, isDay]) =>
+    draw(ConditionIcon, { code, isDay, size, palette, onAccent }),
+  );
+  return size < 40
+    ? row(ground, cells)
+    : [0, 13, 26].map((at) => row(ground, cells.slice(at, at + 13))).join("");
+}
+
+const sheets = {
+  large: [[], ["umbrella"], EXTRAS].map((extras, i) =>
+    bandRow(i === 1 ? DARK : LIGHT, 300, () => extras),
+  ),
+  extras: EXTRAS.map((extra) => bandRow(LIGHT, 170, () => [extra])),
+  combinations: MIXES.map((mix) => bandRow(LIGHT, 170, () => mix)),
+  palettes: PALETTES.map((palette) =>
+    row(palette.page, [
+      bandRow(palette, 110, () => []),
+      bandRow(palette, 110, (i) => MIXES[[20, 10, 3, 19, 33, 32, 0][i]]),
+    ]),
+  ),
+  conditions: [96, 24].flatMap((size) => [
+    iconRows(LIGHT, size),
+    iconRows(DARK, size),
+    iconRows(LIGHT, size, true),
+    iconRows(DARK, size, true),
+  ]),
+};
+
+const executablePath =
+  process.env.CHROME_PATH ??
+  process.env.PATH.split(delimiter)
+    .map((folder) => join(folder, "chromium"))
+    .find(existsSync);
+const browser = await chromium.launch({ executablePath });
+const page = await browser.newPage();
+
+async function save(folder, name, html) {
+  await page.setContent(`<body style="margin:0"><main style="width:max-content">${html}</main>`);
+  await page
+    .locator("main")
+    .screenshot({ path: join(ROOT, folder, `${name}.png`), omitBackground: true });
+}
+
+for (const [name, rows] of Object.entries(sheets)) await save(SHEETS, name, rows.join(""));
+await browser.close();

@@ -1,0 +1,46 @@
+const channels = (hex) => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16));
+
+function blend(from, to, share) {
+  const target = channels(to);
+  const mixed = channels(from).map((value, i) => Math.round(value + (target[i] - value) * share));
+  return `rgb(${mixed.join(",")})`;
+}
+
+// The groundhog is the same animal in every theme; only its clothes change.
+export const FUR = "#CE9159";
+export const FUR_DARK = "#9A6238";
+export const CREAM = "#FCE9CC";
+export const BLUSH = "#F2836F";
+export const DARK = "#33211A";
+export const WHITE = "#FFFFFF";
+export const SUN = "#FFC53D";
+export const SUN_DEEP = "#F29B1D";
+
+/** The colours of clothes and weather in one palette. */
+export function tonesOf(palette) {
+  const onDark = channels(palette.page)[0] < 128;
+  const [red, , blue] = channels(palette.accent);
+  // Scarf and windproof layer lie on the accent, so they come from the far side of the colour wheel.
+  const warm = red > 120 && red > blue;
+  const shell = warm ? "#35B8B2" : SUN;
+
+  return {
+    main: palette.accent,
+    deep: blend(palette.accent, "#140F28", 0.26),
+    light: blend(palette.accent, WHITE, onDark ? 0.5 : 0.36),
+    pale: blend(palette.accent, WHITE, onDark ? 0.76 : 0.74),
+    second: palette.glow,
+    knit: warm ? "#237F8C" : "#F4664F",
+    knitDeep: warm ? "#19626E" : "#D44A38",
+    shell,
+    shellDeep: warm ? "#23948F" : SUN_DEEP,
+    trousers: onDark ? "#66739A" : "#39425F",
+    shoes: onDark ? "#8A5A3C" : "#5A3823",
+    ground: palette.soft,
+    air: palette.faint,
+    cloud: onDark ? "#7F8AA3" : "#6B7690",
+    ice: onDark ? "#6FBBDD" : "#B5E3F7",
+    iceDeep: onDark ? "#4389AD" : "#7CC3E6",
+    flake: onDark ? "#DDF1FC" : "#6DB4E0",
+  };
+}
