@@ -37,6 +37,7 @@ function load(name, from = ROOT) {
 }
 
 const Figure = load("./src/features/outfit/components/figure/Figure").default;
+const Head = load("./src/features/outfit/components/figure/Head").default;
 const ConditionIcon = load("./src/features/weather/components/ConditionIcon").default;
 const { THEME_IDS, paletteOf } = load("./src/shared/styles/themes");
 const { CONDITION_CODES } = load("./contract/conditions");
@@ -108,5 +109,31 @@ async function save(folder, name, html) {
     .screenshot({ path: join(ROOT, folder, `${name}.png`), omitBackground: true });
 }
 
+// A square of `side` pixels showing the part of the figure's grid from (x, y), `span` wide.
+const crop = (svg, side, [x, y, span], ground = "none") =>
+  svg.replace(
+    /<svg[^>]*>/,
+    `<svg width="${side}" height="${side}" viewBox="${x} ${y} ${span} ${span}" style="display:block;background:${ground}">`,
+  );
+
+const NO_SHADOW = { ...LIGHT, soft: "none" };
+const mascot = figure("heavyCoat", [], NO_SHADOW);
+const head = draw(Head, { outfit: {} });
+// Android keeps only the alpha, so the face's dark features are cut out of a white head.
+const STENCIL = `<filter id="stencil" color-interpolation-filters="sRGB"><feColorMatrix values="0 0 0 0 1 0 0 0 0 1 0 0 0 0 1 2.2 0 0 0 -0.7"/></filter>`;
+
+const images = {
+  icon: crop(mascot, 1024, [25, -4, 150], "#FFE08A"),
+  adaptiveIcon: crop(mascot, 1024, [-58, -61, 316]),
+  splash: crop(figure(null, [], { ...NO_SHADOW, accent: "#3B7BEA" }), 600, [-8, -6, 216]),
+  favicon: crop(`<svg>${head}</svg>`, 64, [48, 18, 104]),
+  notificationIcon: crop(
+    `<svg>${STENCIL}<g filter="url(#stencil)"><rect width="200" height="200"/>${head}</g></svg>`,
+    96,
+    [46, 16, 108],
+  ),
+};
+
+for (const [name, svg] of Object.entries(images)) await save(IMAGES, name, svg);
 for (const [name, rows] of Object.entries(sheets)) await save(SHEETS, name, rows.join(""));
 await browser.close();

@@ -29,7 +29,7 @@ const ROWS = {
 
 // Paths are relative to the middle of the mark's place in the row.
 const MARKS = {
-  mist: { d: "m-1 -3.5l-.6 1.6m3.6 4l-.6 1.6", tone: "rain", width: 3 },
+  mist: { d: "m-1 -4l-.8 2.4m4 3.4l-.8 2.4", tone: "rain", width: 3 },
   drop: {
     d: "m0 -5c1.5 2.2 3.2 4.2 3.2 6.3a3.2 3.2 0 0 1 -6.4 0c0 -2.1 1.7 -4.1 3.2 -6.3z",
     tone: "rain",
@@ -37,7 +37,7 @@ const MARKS = {
   },
   flake: { d: "m0 -4.6v9.2m-4 -6.9l8 4.6m0 -4.6l-8 4.6", tone: "snow", width: 2 },
   grain: { d: "m-2 -2.5h.1m4 6h.1", tone: "snow", width: 4 },
-  bolt: { d: "m-1.5 -6.5h5l-2.5 4.8h4l-8 8.7l1.7 -6h-3.5z", tone: "sun", width: 1.4 },
+  bolt: { d: "m-1.5 -6.5h5l-2.5 4.8h4l-8 8.7l1.7 -6h-3.5z", tone: "spark", width: 1.4 },
 };
 
 const STEP = 12.5;
@@ -63,7 +63,7 @@ export default function ConditionMarks({ code, kind, tones }) {
       {kind === "fog" && (
         <Path
           d={row.length ? "M7 36.5H28M13 43H29" : "M7 36.5H35M14 43H41"}
-          stroke={tones.storm}
+          stroke={tones.fog}
           strokeWidth={3.2}
           {...ROUND}
         />

@@ -1,35 +1,52 @@
-import { Path } from "react-native-svg";
+import { G, Path } from "react-native-svg";
 
 import Line from "./Line";
 import Mug from "./Mug";
-import { FUR } from "./tones";
+import { FUR, FUR_DARK } from "./tones";
 
-// One arm hangs and the other is raised: it waves, or holds the umbrella.
-const ARMS = "M75 118Q59 126 52 144M125 122Q147 128 159 114";
-const SLEEVES = "M75 118Q62 125 56 136M125 122Q141 126 151 120";
-const SHORT_SLEEVES =
-  "M73 108Q60 114 53 127L68 138L78 126ZM127 110L144 113.5L145 133.5Q135 134 126 131Z";
-const PAWS = "M51.5 145v.1M160 113v.1";
-const THUMBS = "M54 143L59 147M157 113L153 107";
+// An arm is drawn along x from its shoulder. One hangs; the other waves, or holds the umbrella.
+const HANGING = "translate(73 118) rotate(128)";
+const RAISED = "translate(127 129) rotate(-25)";
 
-export default function Arms({ outfit, tones }) {
+function Arm({ transform, outfit, sleeve, tones }) {
+  const half = sleeve ? sleeve.width / 2 : 0;
   const paw = outfit.mittens ? tones.knit : FUR;
 
   return (
-    <>
-      <Line d={ARMS} color={FUR} width={14} />
-      {outfit.arm && <Line d={SLEEVES} color={tones[outfit.sleeve]} width={outfit.arm} />}
-      {outfit.shortSleeves && <Path d={SHORT_SLEEVES} fill={tones[outfit.sleeve]} />}
-      {outfit.mug && <Mug tones={tones} />}
-      <Line d={PAWS} color={paw} width={outfit.mittens ? 19 : 15} />
-      <Line d={THUMBS} color={paw} width={outfit.mittens ? 8 : 6} />
-      {outfit.cuff && (
-        <Line
-          d="M49 134L61 140M148.5 114.5L156 124.5"
-          color={tones[outfit.cuff]}
-          width={outfit.arm - 12}
+    <G transform={transform}>
+      <Line d="M0 0H34" color={paw} width={outfit.mittens ? 18 : 15} />
+      {outfit.mittens ? (
+        <Line d="M31 -5L34 -10" color={paw} width={7} />
+      ) : (
+        <Line d="M37.5 -2.3h3M37.5 2.3h3" color={FUR_DARK} width={1.5} />
+      )}
+      {sleeve && (
+        <Path
+          d={`M${sleeve.length} ${1 - half}L0 ${-half - 1}a${half} ${half + 1} 0 0 0 0 ${sleeve.width + 2}L${sleeve.length} ${half - 1}Z`}
+          fill={tones[sleeve.color]}
         />
       )}
+      {sleeve && (
+        <Line
+          d={`M${sleeve.length} ${3 - half}V${half - 3}`}
+          color={tones[sleeve.cuff]}
+          width={5}
+        />
+      )}
+    </G>
+  );
+}
+
+export default function Arms({ outfit, windproof, tones }) {
+  const sleeve = windproof
+    ? { width: 20, ...outfit.sleeve, length: 26, color: "shell", cuff: "shellDeep" }
+    : outfit.sleeve;
+
+  return (
+    <>
+      {outfit.mug && <Mug tones={tones} />}
+      <Arm transform={HANGING} outfit={outfit} sleeve={sleeve} tones={tones} />
+      <Arm transform={RAISED} outfit={outfit} sleeve={sleeve} tones={tones} />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { Path } from "react-native-svg";
 
 import Line from "./Line";
-import { CREAM, FUR, WHITE } from "./tones";
+import { CREAM, FLEECE, FUR, WHITE } from "./tones";
 
 const TORSO = "M74 104H126C135 118 139 138 137 154Q100 163 63 154C61 138 65 118 74 104Z";
 
@@ -29,18 +29,15 @@ export default function Garment({ band, tones }) {
             d="M74 104H126C135 120 140 146 142 165Q142 169 138 170Q100 176 62 170Q58 169 58 165C60 146 65 120 74 104Z"
             fill={tones.main}
           />
-          <Line
-            d="M100 120V172M70 153L78 155M130 153L122 155M92 134H108M92 146H108M92 158H108"
-            color={tones.deep}
-          />
-          <Line d="M100 131V137M100 143V149M100 155V161" color={CREAM} width={4} />
+          <Line d="M100 120V172M70 153L78 155M130 153L122 155" color={tones.deep} />
+          <Line d="M95 134H105M95 146H105M95 158H105" color={CREAM} width={3.6} />
         </>
       );
     case "jacket":
       return (
         <>
           <Path d={TORSO} fill={tones.main} />
-          <Path d="M89 108H111V158Q100 159 89 158Z" fill={WHITE} />
+          <Path d="M89 108H111V158Q100 159 89 158Z" fill={FLEECE} />
           <Path
             d="M72 106L90 110V130L81 122L75 124ZM128 106L110 110V130L119 122L125 124Z"
             fill={tones.deep}
@@ -101,7 +98,11 @@ export default function Garment({ band, tones }) {
             color={tones.light}
             width={4}
           />
-          <Path d="M80 108L100 114L120 108L113 124L100 117L87 124Z" fill={tones.main} />
+          <Line d="M65 154Q100 163 135 154" color={tones.light} width={5} />
+          <Path
+            d="M76 108H124Q122 124 111 124Q103 124 100 116Q97 124 89 124Q78 124 76 108Z"
+            fill={tones.main}
+          />
           <Line d="M100 129v.1M100 139v.1M100 149v.1" color={tones.main} width={4.5} />
         </>
       );

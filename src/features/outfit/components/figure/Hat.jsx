@@ -16,14 +16,14 @@ export default function Hat({ kind, tones }) {
             d="M78 36L83 31L89 35L94.5 30L100 34L105.5 30L111 35L117 31L122 36"
             color={tones.pale}
           />
-          <Line d="M68 51Q100 41 132 51" color={tones.pale} width={14} />
+          <Line d="M69 51Q100 42 131 51" color={tones.pale} width={14} />
         </>
       );
     case "straw":
       return (
         <>
           <Path
-            d="M38 53C38 44 68 38 100 38C132 38 162 44 162 53C162 62 140 56 100 56C60 56 38 62 38 53Z"
+            d="M40 55C40 44 68 37 100 37C132 37 160 44 160 55C160 66 140 57 100 57C60 57 40 66 40 55Z"
             fill={STRAW_DARK}
           />
           <Path d="M72 43C72 24 82 17 100 17C118 17 128 24 128 43Z" fill={STRAW} />
@@ -34,11 +34,11 @@ export default function Hat({ kind, tones }) {
       return (
         <>
           <Path
-            d="M133 50C132 26 114 15 93 16C68 17 50 34 43 60L48 62C53 54 60 47 68 44L68 52Z"
+            d="M133 48C132 26 114 15 93 16C66 17 47 34 41 62L46 64Q51 60 56 60L68 52Q98 40 133 48Z"
             fill={tones.main}
           />
-          <Line d="M68 52Q98 40 131 49" color={tones.pale} width={11} />
-          <Circle cx={44} cy={65} r={7.5} fill={tones.pale} />
+          <Line d="M64 56Q94 39 131 49" color={tones.pale} width={13} />
+          <Circle cx={42} cy={68} r={7.5} fill={tones.pale} />
         </>
       );
     default:

@@ -1,18 +1,25 @@
-import { Circle, Ellipse } from "react-native-svg";
+import { Circle, Path } from "react-native-svg";
 
 import Line from "./Line";
-import { WHITE } from "./tones";
+import { FLEECE } from "./tones";
 
-export default function Hood({ tones }) {
+export default function Hood({ hatted, tones }) {
   return (
     <>
-      <Circle cx={60} cy={33} r={8} fill={tones.pale} stroke={tones.deep} strokeWidth={6} />
-      <Circle cx={140} cy={33} r={8} fill={tones.pale} stroke={tones.deep} strokeWidth={6} />
-      <Ellipse cx={100} cy={74} rx={61} ry={50} fill={tones.deep} transform="translate(0 -2)" />
+      {!hatted && (
+        <>
+          <Circle cx={62} cy={31} r={7} fill={tones.pale} stroke={tones.shade} strokeWidth={6} />
+          <Circle cx={138} cy={31} r={7} fill={tones.pale} stroke={tones.shade} strokeWidth={6} />
+        </>
+      )}
+      <Path
+        d="M100 21C137 21 162 46 162 80C162 108 132 122 100 122C68 122 38 108 38 80C38 46 63 21 100 21Z"
+        fill={hatted ? tones.deep : tones.shade}
+      />
       {/* Dashes of no length leave only their round ends, which make the fleece trim. */}
       <Line
-        d="M100 39C124 39 139 50 144 68C153 98 130 111 100 111C70 111 47 98 56 68C61 50 76 39 100 39"
-        color={WHITE}
+        d="M100 39C124 39 138 50 143 68C155 98 130 109 100 109C70 109 45 98 57 68C62 50 76 39 100 39"
+        color={FLEECE}
         width={18}
         strokeDasharray="0.1 10.9"
       />

@@ -5,13 +5,13 @@ import Line from "./Line";
 export default function Mug({ tones }) {
   return (
     <>
-      <Line d="M45 140H49Q55 146 49 152H45" color={tones.knitDeep} width={3.5} />
+      <Line d="M41 140H46Q52 145 46 151H41" color={tones.knitDeep} width={3.5} />
       <Path
-        d="M26 135H44Q46 135 46 137V150Q46 157 39 157H31Q24 157 24 150V137Q24 135 26 135Z"
+        d="M21 135H39Q41 135 41 137V150Q41 157 34 157H26Q19 157 19 150V137Q19 135 21 135Z"
         fill={tones.knit}
       />
       <Line
-        d="M31 130Q28 126 31 123T31 116M39 130Q36 126 39 123T39 116"
+        d="M26 130Q23 126 26 123T26 116M34 130Q31 126 34 123T34 116"
         color={tones.air}
         width={2}
       />

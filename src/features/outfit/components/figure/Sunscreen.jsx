@@ -1,29 +1,23 @@
-import { Circle, Path } from "react-native-svg";
+import { Circle, G, Path } from "react-native-svg";
 
-import Line from "./Line";
 import { SUN, SUN_DEEP, WHITE } from "./tones";
 
-/** Cream on both cheeks, and its tube on the ground, as the paws may be full. */
-export default function Sunscreen() {
+/** The tube stands on the ground, as the paws may be full. */
+export default function Sunscreen({ tones }) {
   return (
-    <>
-      <Line
-        d="M61 87L72 85.5M62 93L71 91.5M139 87L128 85.5M138 93L129 91.5"
-        color={WHITE}
-        width={3.2}
-      />
-      <Path d="M33 182H45V188Q45 190 43 190H35Q33 190 33 188Z" fill={SUN} />
-      <Path d="M29 160H49L46 181Q46 183 44 183H34Q32 183 32 181Z" fill={SUN_DEEP} />
-      <Circle cx={39} cy={171} r={3} fill={WHITE} />
+    <G transform="translate(37 193) scale(0.92)">
+      <Path d="M-7 -8H7V-2Q7 0 5 0H-5Q-7 0 -7 -2Z" fill={tones.main} />
+      <Path d="M-12 -31H12L8.5 -9Q8 -7 6 -7H-6Q-8 -7 -8.5 -9Z" fill={SUN_DEEP} />
+      <Path d="M-12 -33H12V-29.5H-12Z" fill={SUN} />
+      <Circle cy={-18.5} r={3.4} fill={WHITE} />
       <Circle
-        cx={39}
-        cy={171}
-        r={5.5}
+        cy={-18.5}
+        r={6}
         fill="none"
         stroke={WHITE}
-        strokeWidth={2}
-        strokeDasharray="1.5 2.82"
+        strokeWidth={2.2}
+        strokeDasharray="1.7 3.01"
       />
-    </>
+    </G>
   );
 }

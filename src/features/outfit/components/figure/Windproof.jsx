@@ -1,20 +1,23 @@
-import { Path } from "react-native-svg";
+import { G, Path } from "react-native-svg";
 
 import Line from "./Line";
 
-/** A sleeveless shell, blown open so that the band's own garment still shows. */
-export default function Windproof({ tones }) {
+/** The body of a shell, blown open so that the band's own garment still shows. */
+export default function Windproof({ padded, tones }) {
   return (
-    <>
+    <G transform={padded ? "translate(-12 0) scale(1.12 1)" : "scale(1)"}>
       <Path
-        d="M72 104H88Q85 132 87 161Q72 163 58 157C58 138 63 118 72 104ZM128 104H112C112 130 119 152 133 162Q147 158 155 146C141 140 137 120 128 104Z"
+        d="M72 104H83Q78 130 80 158Q68 159 57 154C57 138 62 118 72 104ZM128 104H117C118 128 123 148 134 159Q147 157 156 147C143 142 138 122 128 104Z"
         fill={tones.shell}
       />
       <Line
-        d="M87 112Q85 134 87 160Q72 162 59 157M113 112C113 132 120 152 133 161Q146 157 154 146.5M75 137L71 146"
+        d="M82 112Q78.5 134 80 157Q68 158 58 153.5M118 112C119 130 124 148 134 158Q146 156 155 147.5M64.5 124Q60 134 58.5 143M134.5 124Q138 134 143 139"
         color={tones.shellDeep}
-        width={3}
       />
-    </>
+      <Path
+        d="M64 102L84 112L81 123Q68 119 64 102ZM136 102L116 112L119 123Q132 119 136 102Z"
+        fill={tones.shellDeep}
+      />
+    </G>
   );
 }

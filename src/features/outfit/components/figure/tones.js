@@ -7,10 +7,11 @@ function blend(from, to, share) {
 }
 
 // The groundhog is the same animal in every theme; only its clothes change.
-export const FUR = "#CE9159";
+export const FUR = "#CF955E";
 export const FUR_DARK = "#9A6238";
 export const CREAM = "#FCE9CC";
-export const BLUSH = "#F2836F";
+export const FLEECE = "#F6E7D0";
+export const BLUSH = "#F08C78";
 export const DARK = "#33211A";
 export const WHITE = "#FFFFFF";
 export const SUN = "#FFC53D";
@@ -26,7 +27,8 @@ export function tonesOf(palette) {
 
   return {
     main: palette.accent,
-    deep: blend(palette.accent, "#140F28", 0.26),
+    shade: blend(palette.accent, "#140F28", 0.12),
+    deep: blend(palette.accent, "#140F28", 0.32),
     light: blend(palette.accent, WHITE, onDark ? 0.5 : 0.36),
     pale: blend(palette.accent, WHITE, onDark ? 0.76 : 0.74),
     second: palette.glow,
@@ -41,6 +43,7 @@ export function tonesOf(palette) {
     cloud: onDark ? "#7F8AA3" : "#6B7690",
     ice: onDark ? "#6FBBDD" : "#B5E3F7",
     iceDeep: onDark ? "#4389AD" : "#7CC3E6",
+    rain: onDark ? "#62AEFF" : "#6DB4E0",
     flake: onDark ? "#DDF1FC" : "#6DB4E0",
   };
 }
