@@ -1,0 +1,41 @@
+import { Parser } from "htmlparser2";
+import { ApiError } from "../errors.js";
+import { MAX_NESTING } from "./limits.js";
+
+const CDATA_OR_STRAY_BRACKET = /<!\[CDATA\[[\s\S]*?(?:\]\]>|$)|<(?![a-z_/!?])/gi;
+const OFTEN_UNCLOSED = /^(?:br|hr|img|enclosure)$/i;
+
+class ForgivingParser extends Parser {
+  isVoidElement(name) {
+    return OFTEN_UNCLOSED.test(name);
+  }
+}
+
+const attributeText = ([name, value]) => ` ${name}="${value.replaceAll('"', "&quot;")}"`;
+
+/** The same document with every element closed and every stray closing tag dropped. */
+export function balanceXml(xml) {
+  const parts = [];
+  let depth = 0;
+  const handlers = {
+    onopentag(name, attributes) {
+      depth += 1;
+      if (depth > MAX_NESTING) {
+        throw new ApiError("feed_over_limit", `The feed nests over ${MAX_NESTING} elements deep.`);
+      }
+      parts.push(`<${name}${Object.entries(attributes).map(attributeText).join("")}>`);
+    },
+    onclosetag(name) {
+      depth -= 1;
+      parts.push(`</${name}>`);
+    },
+    ontext: (text) => parts.push(text),
+    oncdatastart: () => parts.push("<![CDATA["),
+    oncdataend: () => parts.push("]]>"),
+  };
+  const options = { xmlMode: true, decodeEntities: false, lowerCaseTags: true };
+  new ForgivingParser(handlers, options).end(
+    xml.replace(CDATA_OR_STRAY_BRACKET, (found) => (found === "<" ? "&lt;" : found)),
+  );
+  return parts.join("");
+}

@@ -1,0 +1,12 @@
+import { ApiError } from "../errors.js";
+import { parseFeed } from "./parseFeed.js";
+
+/** Returns refusals as data, since an error loses its class and code between threads. */
+export default function parseInWorker(task) {
+  try {
+    return { feed: parseFeed(task) };
+  } catch (error) {
+    if (!(error instanceof ApiError)) throw error;
+    return { refusal: { code: error.code, message: error.message } };
+  }
+}

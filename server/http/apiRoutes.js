@@ -1,0 +1,55 @@
+import rateLimiter from "@fastify/rate-limit";
+import { MINUTE, SECOND } from "../../contract/limits.js";
+import { ApiError } from "../errors.js";
+import { createFeedService } from "../feeds/feedService.js";
+import { createQuoteService } from "../quotes/quoteService.js";
+import { createWeatherService } from "../weather/weatherService.js";
+import { readQuery } from "./queries.js";
+
+const CONFIG_FRESH_MS = 30 * SECOND;
+const MAX_TRACKED_CLIENTS = 50_000;
+
+// A shared cache would hand one client's counts to the others.
+const NO_COUNT_HEADERS = {
+  "x-ratelimit-limit": false,
+  "x-ratelimit-remaining": false,
+  "x-ratelimit-reset": false,
+};
+
+function originOf({ protocol, host }) {
+  const origin = URL.parse(`${protocol === "https" ? "https" : "http"}://${host}`)?.origin;
+  if (!origin) throw new ApiError("bad_query", "The Host header is not a host.");
+  return origin;
+}
+
+/** The five routes of the spec, behind one rate limit. */
+export async function apiRoutes(app, { context }) {
+  const { settings, config, answers, gazetteer, samples, now } = context;
+  await app.register(rateLimiter, {
+    max: settings.rateLimit,
+    timeWindow: MINUTE,
+    cache: MAX_TRACKED_CLIENTS,
+    addHeadersOnExceeding: NO_COUNT_HEADERS,
+    errorResponseBuilder: (request, { max, after }) =>
+      new ApiError("too_many_requests", `Over ${max} requests a minute. Try again in ${after}.`),
+  });
+
+  function route(path, parameters, produce) {
+    const answer = (request) => produce(readQuery(request.query, parameters), originOf(request));
+    app.get(path, answers.handler(answer));
+  }
+
+  route("/config", [], () => ({
+    body: {
+      ...config.current.remote,
+      ...(samples?.categoryFeeds && { categoryFeeds: samples.categoryFeeds }),
+      fetchedAt: new Date(now()).toISOString(),
+    },
+    validUntil: now() + CONFIG_FRESH_MS,
+    isPublic: true,
+  }));
+  route("/places", ["q", "lang"], ({ q, lang }) => ({ body: gazetteer.search(q, lang) }));
+  route("/weather", ["lat", "lon", "lang"], createWeatherService(context));
+  route("/quotes", ["symbols"], createQuoteService(context));
+  route("/feed", ["url"], createFeedService(context));
+}

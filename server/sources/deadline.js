@@ -1,0 +1,10 @@
+/** Runs `work(signal)` and aborts it after `ms`. Unlike AbortSignal.timeout, it frees its timer. */
+export async function withDeadline(ms, work) {
+  const controller = new AbortController();
+  const timer = setTimeout(() => controller.abort(), ms);
+  try {
+    return await work(controller.signal);
+  } finally {
+    clearTimeout(timer);
+  }
+}

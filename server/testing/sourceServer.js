@@ -1,0 +1,40 @@
+import { once } from "node:events";
+import { createServer } from "node:http";
+
+/**
+ * A loopback server that stands in for a weather server, ticker or publisher. `answer` may be
+ * replaced at any time. It is `(url, response) => body`: bytes and text are sent as they are,
+ * anything else as JSON, and undefined leaves the response to the function.
+ */
+export async function startSource(answer, host = "127.0.0.1") {
+  const server = createServer(async (request, response) => {
+    const url = new URL(request.url, source.url);
+    source.requests.push({ url, headers: request.headers });
+    const body = await source.answer(url, response);
+    if (body === undefined) return;
+    response.end(typeof body === "string" || Buffer.isBuffer(body) ? body : JSON.stringify(body));
+  });
+  await once(server.listen({ port: 0, host, backlog: 2048 }), "listening");
+  const { port } = server.address();
+  const source = {
+    url: `http://${host}:${port}`,
+    port,
+    answer,
+    requests: [],
+    async close() {
+      server.close().closeAllConnections();
+      await once(server, "close");
+    },
+  };
+  return source;
+}
+
+/** An `answer` that sends only a status. */
+export const status =
+  (code, headers = {}) =>
+  (url, response) => {
+    response.writeHead(code, headers).end();
+  };
+
+/** An `answer` that never comes. */
+export const silence = () => undefined;

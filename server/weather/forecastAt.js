@@ -1,0 +1,45 @@
+import { DAY, HOUR, MINUTE } from "../../contract/limits.js";
+import { dateAt, unusableForecast } from "./readForecast.js";
+import { offsetReader, offsetsBetween } from "./zone.js";
+
+const MAX_HOURS = 120;
+const PAST_HOURS = 12;
+const MAX_DAYS = 4;
+// Some models stamp "current" at the last whole hour, and the cache adds to its age.
+const CURRENT_HOLDS_MS = 90 * MINUTE;
+
+const iso = (time) => new Date(time).toISOString();
+const withIsoTime = (hour) => ({ ...hour, time: iso(hour.time) });
+
+/** The source's own "current" while it holds, else the forecast for this hour. */
+export function conditionsAt({ current, currentTime, hours }, time) {
+  if (current.tempC !== null && Math.abs(time - currentTime) <= CURRENT_HOLDS_MS) return current;
+  const hour = hours.find((row) => row.time <= time && time < row.time + HOUR);
+  if (!hour) throw unusableForecast("gave no temperature for the present hour");
+  return Object.fromEntries(Object.keys(current).map((field) => [field, hour[field]]));
+}
+
+/** The weather fields of a snapshot, as they stand at `time`. */
+export function forecastAt(forecast, time) {
+  const conditions = conditionsAt(forecast, time);
+  const isOver = (hour) => hour.time + HOUR <= time;
+  const pastHours = forecast.hours.filter(isOver).slice(-PAST_HOURS);
+  const hourly = forecast.hours.filter((hour) => !isOver(hour)).slice(0, MAX_HOURS);
+
+  const zoneOffsetAt = forecast.timeZone && offsetReader(forecast.timeZone);
+  const offsetAt = zoneOffsetAt || (() => forecast.offsetMinutes);
+  const offsetMs = offsetAt(time) * MINUTE;
+  const [yesterday, today] = [dateAt(time - DAY, offsetMs), dateAt(time, offsetMs)];
+  const spanStart = Math.min((pastHours[0] ?? hourly[0])?.time ?? time, time);
+  const offsets = offsetsBetween(offsetAt, spanStart, time + MAX_HOURS * HOUR);
+
+  return {
+    ...conditions,
+    timeZone: zoneOffsetAt ? forecast.timeZone : null,
+    utcOffsets: offsets.map(({ from, minutes }) => ({ from: iso(from), minutes })),
+    pastHours: pastHours.map(withIsoTime),
+    hourly: hourly.map(withIsoTime),
+    daily: forecast.days.filter(({ date }) => date >= today).slice(0, MAX_DAYS),
+    yesterday: forecast.days.find(({ date }) => date === yesterday) ?? null,
+  };
+}
