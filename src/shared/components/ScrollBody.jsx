@@ -1,0 +1,15 @@
+import { ScrollView, View } from "react-native";
+
+export default function ScrollBody({ children, ...rest }) {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      automaticallyAdjustKeyboardInsets
+      // Lets a keyboard scroll a page that has no control on it.
+      tabIndex={0}
+      {...rest}
+    >
+      <View className="gap-6 px-margin pb-8 pt-1">{children}</View>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,30 @@
+import { createContext, use, useDeferredValue, useEffect, useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
+import { onForeground } from "../lib/appState";
+import { deviceUses24Hours } from "../lib/device";
+import { useSettings } from "../stores/settingsStore";
+import { createLocale } from "./createLocale";
+import { i18n } from "./index";
+
+const LocaleContext = createContext(null);
+
+export const useLocale = () => use(LocaleContext);
+
+export default function LocaleProvider({ children }) {
+  // Deferred, so that redrawing every screen does not block the tap that asked for it.
+  const language = useDeferredValue(useSettings((settings) => settings.language));
+  const tempUnit = useDeferredValue(useSettings((settings) => settings.tempUnit));
+  const { t } = useTranslation("translation", { i18n, lng: language });
+  const [uses24Hours, setUses24Hours] = useState(deviceUses24Hours);
+  useEffect(() => onForeground(() => setUses24Hours(deviceUses24Hours())), []);
+  useEffect(() => {
+    if (Platform.OS === "web") document.documentElement.lang = language;
+  }, [language]);
+
+  const locale = useMemo(
+    () => createLocale({ language, tempUnit, uses24Hours, t }),
+    [language, tempUnit, uses24Hours, t],
+  );
+  return <LocaleContext value={locale}>{children}</LocaleContext>;
+}

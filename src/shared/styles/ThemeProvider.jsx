@@ -1,0 +1,40 @@
+import { vars } from "nativewind";
+import { createContext, use, useDeferredValue, useMemo } from "react";
+import { useColorScheme, View } from "react-native";
+import { useSettings } from "../stores/settingsStore";
+import { paletteOf } from "./themes";
+
+const ThemeContext = createContext(null);
+
+/** `{palette, scheme}`, for what classes cannot colour: SVG, gradients, native controls. */
+export const useTheme = () => use(ThemeContext);
+
+/** Hands the palette to classes. A modal needs its own, since on web it sits outside the root. */
+export function ThemeSurface({ children }) {
+  return (
+    <View className="flex-1" style={useTheme().variables}>
+      {children}
+    </View>
+  );
+}
+
+export default function ThemeProvider({ children }) {
+  const appearance = useDeferredValue(useSettings((settings) => settings.appearance));
+  const themeId = useDeferredValue(useSettings((settings) => settings.themeId));
+  const systemScheme = useColorScheme() === "dark" ? "dark" : "light";
+  const scheme = appearance === "system" ? systemScheme : appearance;
+
+  const theme = useMemo(() => {
+    const palette = paletteOf(themeId, scheme);
+    const variables = vars(
+      Object.fromEntries(Object.entries(palette).map(([name, colour]) => [`--${name}`, colour])),
+    );
+    return { palette, scheme, variables };
+  }, [themeId, scheme]);
+
+  return (
+    <ThemeContext value={theme}>
+      <ThemeSurface>{children}</ThemeSurface>
+    </ThemeContext>
+  );
+}

@@ -1,0 +1,38 @@
+const COLOURS = "page fill line ink muted faint accent soft onAccent up down".split(" ");
+const STEPS = [0, 0.5, 1, 1.5, 2, 2.5, 3, 4, 5, 6, 7, 8, 10, 11, 12, 14, 16, 20, 24, 28, 32, 40];
+
+// Text is in rem and space in px, so that large text grows without the margins growing too.
+const type = (size, leading) => [`${size / 16}rem`, `${leading / 16}rem`];
+
+module.exports = {
+  content: ["./src/**/*.{js,jsx}"],
+  presets: [require("nativewind/preset")],
+  darkMode: "class",
+  theme: {
+    colors: {
+      transparent: "transparent",
+      ...Object.fromEntries(COLOURS.map((name) => [name, `var(--${name})`])),
+    },
+    fontFamily: {
+      regular: "PretendardRegular",
+      strong: "PretendardMedium",
+      heavy: "PretendardSemiBold",
+      loud: "PretendardBold",
+    },
+    fontSize: {
+      figure: type(56, 64),
+      display: type(24, 30),
+      title: type(20, 26),
+      body: type(16, 23),
+      small: type(14, 20),
+      caption: type(12, 16),
+      tab: ["10px", "14px"],
+    },
+    spacing: {
+      ...Object.fromEntries(STEPS.map((step) => [step, `${step * 4}px`])),
+      margin: "20px",
+      gutter: "16px",
+    },
+    borderRadius: { thumb: "12px", button: "16px", card: "20px", chip: "24px", full: "9999px" },
+  },
+};
