@@ -1,0 +1,37 @@
+import { View } from "react-native";
+import Card from "../../../shared/components/Card";
+import Copy from "../../../shared/components/Copy";
+import Icon from "../../../shared/components/Icon";
+import { useLocale } from "../../../shared/i18n/LocaleProvider";
+
+function sunTimes(today, { t, time }) {
+  if (today?.polar) return t(`weather.polar.${today.polar}`);
+  return today?.sunrise && today.sunset ? `${time(today.sunrise)} – ${time(today.sunset)}` : null;
+}
+
+export default function DetailCards({ reading: { current, today } }) {
+  const locale = useLocale();
+  const { t, wind, percent, number } = locale;
+  const known = (value, format) => (value === null || value === undefined ? null : format(value));
+  const details = [
+    ["wind", "wind", known(current.windKph, wind)],
+    ["humidity", "drop", known(current.humidity, percent)],
+    ["uv", "sun", known(today?.uvIndexMax, (index) => number(index, 1))],
+    ["sun", "briefing", sunTimes(today, locale)],
+  ];
+  return (
+    <View className="flex-row flex-wrap gap-3">
+      {details.map(([name, icon, value]) => (
+        <Card key={name} accessible className="min-w-[45%] grow basis-[8rem] justify-between gap-2">
+          <View className="flex-row justify-between gap-1">
+            <Copy variant="small" tone="muted" className="shrink">
+              {t(`weather.detail.${name}`)}
+            </Copy>
+            <Icon name={icon} size={20} tone="muted" />
+          </View>
+          <Copy variant="heading">{value ?? t("common.unknown")}</Copy>
+        </Card>
+      ))}
+    </View>
+  );
+}

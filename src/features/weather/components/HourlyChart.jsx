@@ -1,0 +1,116 @@
+import { useState } from "react";
+import { ScrollView, View } from "react-native";
+import Svg, { Circle, Line, Polyline } from "react-native-svg";
+import Card from "../../../shared/components/Card";
+import Copy from "../../../shared/components/Copy";
+import { useLocale } from "../../../shared/i18n/LocaleProvider";
+import { useTheme } from "../../../shared/styles/ThemeProvider";
+import { conditionWords } from "../lib/describeWeather";
+import ConditionIcon from "./ConditionIcon";
+
+const HOURS_SHOWN = 12;
+const PLOT_HEIGHT = 56;
+const PLOT_MARGIN = 8;
+// So that a steady day draws a flat line, not a mountain range.
+const LEAST_SPAN_C = 6;
+
+function Plot({ hours, peak, width }) {
+  const { palette } = useTheme();
+  const low = Math.min(...hours.map((hour) => hour.tempC));
+  const span = Math.max(peak.tempC - low, LEAST_SPAN_C);
+  const middle = (low + peak.tempC) / 2;
+  const points = hours.map((hour, index) => [
+    ((index + 0.5) * width) / hours.length,
+    PLOT_HEIGHT / 2 - ((hour.tempC - middle) / span) * (PLOT_HEIGHT - 2 * PLOT_MARGIN),
+  ]);
+  return (
+    <Svg width={width} height={PLOT_HEIGHT} aria-hidden>
+      {[PLOT_MARGIN, PLOT_HEIGHT / 2, PLOT_HEIGHT - PLOT_MARGIN].map((y) => (
+        <Line key={y} x1={0} x2={width} y1={y} y2={y} stroke={palette.line} strokeDasharray="4 4" />
+      ))}
+      <Polyline points={points.join(" ")} fill="none" stroke={palette.faint} strokeWidth={2} />
+      {points.map(([x, y], index) => (
+        <Circle
+          key={index}
+          cx={x}
+          cy={y}
+          r={hours[index] === peak ? 5.5 : 3}
+          fill={hours[index] === peak ? palette.accent : palette.faint}
+        />
+      ))}
+    </Svg>
+  );
+}
+
+function HourColumn({ hour, isPeak }) {
+  const locale = useLocale();
+  const { t, temp, percent, language } = locale;
+  const { palette } = useTheme();
+  const when = hour.isNow ? t("weather.now") : locale.hour(hour.wall);
+  const chance = hour.rainChancePct === null ? null : percent(hour.rainChancePct);
+  const spoken = [
+    when,
+    temp(hour.tempC),
+    conditionWords(hour, language),
+    chance && t(`weather.chanceOf.${hour.form}`, { chance }),
+  ];
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={spoken.filter(Boolean).join(", ")}
+      className="w-[3.375rem] items-center justify-end gap-1"
+    >
+      <Copy variant="caption" tone="muted" className="grow text-center">
+        {/* A 12-hour time may be too wide for one line. */}
+        {when.replace("\u00a0", " ")}
+      </Copy>
+      <ConditionIcon code={hour.conditionCode} isDay={hour.isDay} size={28} palette={palette} />
+      <Copy variant="label" tone={isPeak ? "accent" : "ink"}>
+        {temp(hour.tempC)}
+      </Copy>
+      <View style={{ height: PLOT_HEIGHT }} />
+      <View className="h-7 w-4 justify-end">
+        <View
+          className={`min-h-0.5 rounded-[4px] ${hour.wet ? "bg-accent" : "bg-line"}`}
+          style={{ height: `${hour.rainChancePct ?? (hour.wet ? 50 : 0)}%` }}
+        />
+      </View>
+      <Copy variant="caption" tone={hour.wet ? "accent" : "muted"}>
+        {chance ?? "–"}
+      </Copy>
+    </View>
+  );
+}
+
+export default function HourlyChart({ reading }) {
+  const { t } = useLocale();
+  const [width, setWidth] = useState(0);
+  const hours = reading.hours.slice(0, HOURS_SHOWN);
+  const peak = hours.reduce((warmest, hour) => (hour.tempC > warmest.tempC ? hour : warmest));
+  return (
+    <Card className="overflow-hidden !px-0">
+      <ScrollView
+        horizontal
+        tabIndex={0}
+        role="group"
+        aria-label={t("weather.nextHours")}
+        showsHorizontalScrollIndicator={false}
+      >
+        <View
+          testID="weather-hours"
+          className="mx-1 flex-row"
+          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        >
+          {hours.map((hour) => (
+            <HourColumn key={hour.at} hour={hour} isPeak={hour === peak} />
+          ))}
+          {/* Laid over the gap in each column, above the bar and its figure. */}
+          <View className="absolute bottom-[1rem] mb-[36px]">
+            <Plot hours={hours} peak={peak} width={width} />
+          </View>
+        </View>
+      </ScrollView>
+    </Card>
+  );
+}

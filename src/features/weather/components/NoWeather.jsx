@@ -1,0 +1,15 @@
+import Awaiting from "../../../shared/components/Awaiting";
+import Notice from "../../../shared/components/Notice";
+import { useLocale } from "../../../shared/i18n/LocaleProvider";
+
+export default function NoWeather({ weather, onChooseCity }) {
+  const { t } = useLocale();
+  if (!weather.needsPlace) return <Awaiting source={weather} failure={t("weather.failed")} />;
+  return (
+    <Notice
+      message={t("weather.needsCity")}
+      action={t("weather.chooseCity")}
+      onPress={onChooseCity}
+    />
+  );
+}

@@ -1,0 +1,12 @@
+import Sheet from "../../../shared/components/Sheet";
+import { useLocale } from "../../../shared/i18n/LocaleProvider";
+import PlacePicker from "./PlacePicker";
+
+export default function PlaceSheet({ onClose }) {
+  const { t } = useLocale();
+  return (
+    <Sheet title={t("weather.chooseCity")} onClose={onClose}>
+      <PlacePicker onChosen={onClose} />
+    </Sheet>
+  );
+}

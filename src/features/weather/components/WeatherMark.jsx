@@ -1,0 +1,9 @@
+import DataMark from "../../../shared/components/DataMark";
+import { useLocale } from "../../../shared/i18n/LocaleProvider";
+
+export default function WeatherMark({ weather, reading, tone }) {
+  const { t } = useLocale();
+  if (!reading) return null;
+  const also = reading.current.isForecast && t("weather.forecastNow");
+  return <DataMark source={weather} tone={tone} also={also} />;
+}

@@ -1,0 +1,76 @@
+import { useMemo } from "react";
+import { View } from "react-native";
+import Header from "../../../shared/components/Header";
+import IconButton from "../../../shared/components/IconButton";
+import OfflineBar from "../../../shared/components/OfflineBar";
+import Screen from "../../../shared/components/Screen";
+import ScrollBody from "../../../shared/components/ScrollBody";
+import Section from "../../../shared/components/Section";
+import { useRefresh } from "../../../shared/components/useRefresh";
+import { useLocale } from "../../../shared/i18n/LocaleProvider";
+import { useNow } from "../../../shared/stores/clockStore";
+import Credit from "../components/Credit";
+import CurrentCard from "../components/CurrentCard";
+import DailyForecast from "../components/DailyForecast";
+import DetailCards from "../components/DetailCards";
+import HourlyChart from "../components/HourlyChart";
+import NoWeather from "../components/NoWeather";
+import { usePlaceSheet } from "../components/usePlaceSheet";
+import { readWeather } from "../lib/readWeather";
+import { useWeather } from "../queries/useWeather";
+
+function Forecast({ weather, reading }) {
+  const { t } = useLocale();
+  const { credit, sample } = weather.snapshot;
+  return (
+    <>
+      <CurrentCard weather={weather} reading={reading} />
+      {reading.hours.length > 0 && (
+        <Section title={t("weather.nextHours")}>
+          <HourlyChart reading={reading} />
+        </Section>
+      )}
+      {reading.days.length > 0 && (
+        <Section title={t("weather.nextDays")}>
+          <DailyForecast days={reading.days} />
+        </Section>
+      )}
+      <DetailCards reading={reading} />
+      <View>
+        {credit && !sample && <Credit {...credit} />}
+        <Credit text={t("weather.placesCredit")} url="https://www.geonames.org/" />
+      </View>
+    </>
+  );
+}
+
+export default function WeatherScreen() {
+  const { t, date, time } = useLocale();
+  const now = useNow();
+  const weather = useWeather();
+  const { snapshot } = weather;
+  const reading = useMemo(() => snapshot && readWeather(snapshot, now), [snapshot, now]);
+  const refresh = useRefresh([weather]);
+  const [placeSheet, chooseCity] = usePlaceSheet();
+
+  return (
+    <Screen>
+      <Header
+        above={reading && `${date(reading.wall)} · ${time(reading.wall)}`}
+        title={weather.placeName ?? t("tabs.weather")}
+      >
+        {refresh.button}
+        <IconButton icon="pin" label={t("weather.changePlace")} onPress={chooseCity} />
+      </Header>
+      <OfflineBar sources={reading ? [weather] : []} />
+      <ScrollBody refreshControl={refresh.control}>
+        {reading ? (
+          <Forecast weather={weather} reading={reading} />
+        ) : (
+          <NoWeather weather={weather} onChooseCity={chooseCity} />
+        )}
+      </ScrollBody>
+      {placeSheet}
+    </Screen>
+  );
+}
