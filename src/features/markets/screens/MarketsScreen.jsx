@@ -1,0 +1,83 @@
+import { useIsFocused } from "@react-navigation/native";
+import { lazy } from "react";
+import { View } from "react-native";
+import Awaiting from "../../../shared/components/Awaiting";
+import Copy from "../../../shared/components/Copy";
+import DataMark from "../../../shared/components/DataMark";
+import Header from "../../../shared/components/Header";
+import IconButton from "../../../shared/components/IconButton";
+import Notice from "../../../shared/components/Notice";
+import OfflineBar from "../../../shared/components/OfflineBar";
+import Screen from "../../../shared/components/Screen";
+import ScrollBody from "../../../shared/components/ScrollBody";
+import Section from "../../../shared/components/Section";
+import { useRefresh } from "../../../shared/components/useRefresh";
+import { useSheet } from "../../../shared/components/useSheet";
+import { useLocale } from "../../../shared/i18n/LocaleProvider";
+import AssetName from "../components/AssetName";
+import Change from "../components/Change";
+import { withQuotes } from "../lib/movers";
+import { useMarkets } from "../queries/useMarkets";
+
+const EditAssetsSheet = lazy(() => import("../components/EditAssetsSheet"));
+
+function AssetRow({ asset }) {
+  const { t, price } = useLocale();
+  return (
+    <View
+      testID="asset"
+      accessible
+      className="flex-row flex-wrap items-center gap-x-3 border-b border-line py-3"
+    >
+      <AssetName asset={asset} />
+      {asset.quote ? (
+        <View className="shrink items-end">
+          <Copy variant="heading">{price(asset.quote.priceUsd)}</Copy>
+          <Change percent={asset.quote.change24hPct} />
+        </View>
+      ) : (
+        <Copy variant="small" tone="muted">
+          {t("markets.noPrice")}
+        </Copy>
+      )}
+    </View>
+  );
+}
+
+function Prices({ markets, onEdit }) {
+  const { t } = useLocale();
+  if (!markets.assets.length) {
+    return <Notice message={t("markets.empty")} action={t("markets.edit")} onPress={onEdit} />;
+  }
+  if (!markets.hasAnswer) return <Awaiting source={markets} failure={t("markets.failed")} />;
+  return (
+    <Section title={t("markets.legend")} aside={<DataMark source={markets} />}>
+      <View>
+        {withQuotes(markets.assets, markets.quotes).map((asset) => (
+          <AssetRow key={asset.symbol} asset={asset} />
+        ))}
+      </View>
+    </Section>
+  );
+}
+
+export default function MarketsScreen({ AdSlot }) {
+  const { t } = useLocale();
+  const markets = useMarkets({ watched: true, active: useIsFocused() });
+  const refresh = useRefresh([markets]);
+  const [editSheet, edit] = useSheet(EditAssetsSheet, { assets: markets.assets });
+  return (
+    <Screen>
+      <Header above={t("markets.above")} title={t("tabs.markets")}>
+        {refresh.button}
+        <IconButton icon="edit" label={t("markets.edit")} onPress={edit} />
+      </Header>
+      <OfflineBar sources={[markets]} />
+      <ScrollBody refreshControl={refresh.control}>
+        <Prices markets={markets} onEdit={edit} />
+        <AdSlot />
+      </ScrollBody>
+      {editSheet}
+    </Screen>
+  );
+}

@@ -1,0 +1,22 @@
+import * as v from "valibot";
+import { MAX_TRACKED_ASSETS } from "../../../../contract/limits";
+import { asset } from "../../../../contract/records";
+import { createRecordStore, salvagedList } from "../../../shared/stores/createRecordStore";
+
+const TRACKED_AT_FIRST = 5;
+
+const numbered = (assets) =>
+  assets
+    .filter(({ symbol }, index) => assets.findIndex((each) => each.symbol === symbol) === index)
+    .slice(0, MAX_TRACKED_ASSETS)
+    .map(({ symbol, name }, order) => ({ symbol, name, order }));
+
+/** `assets` is null until the reader edits the list, so that it follows the operator's catalogue. */
+export const useAssets = createRecordStore("assets", {
+  assets: [v.nullable(v.pipe(salvagedList(asset), v.transform(numbered))), null],
+});
+
+export const trackedAssets = (assets, { assetCatalogue }) =>
+  assets ?? numbered(assetCatalogue.slice(0, TRACKED_AT_FIRST));
+
+export const saveAssets = (assets) => useAssets.setState({ assets: numbered(assets) });

@@ -1,0 +1,40 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo, useState } from "react";
+import { Image, View } from "react-native";
+import Touch from "../../../shared/components/Touch";
+import { openArticle } from "../lib/openArticle";
+import ArticleText from "./ArticleText";
+
+const THUMBNAIL = { width: 72, height: 72, borderRadius: 12 };
+
+function Thumbnail({ uri }) {
+  const [isBroken, setBroken] = useState(false);
+  if (isBroken) return null;
+  return (
+    <View aria-hidden className="rounded-thumb bg-fill">
+      <Image
+        source={{ uri }}
+        style={THUMBNAIL}
+        resizeMethod="resize"
+        onError={() => setBroken(true)}
+      />
+    </View>
+  );
+}
+
+function ArticleRow({ article }) {
+  const navigation = useNavigation();
+  return (
+    <Touch
+      testID="article"
+      role="link"
+      onPress={() => openArticle(navigation, article)}
+      className="flex-row items-center gap-3 py-2.5"
+    >
+      <ArticleText article={article} className="flex-1" />
+      {article.imageUrl && <Thumbnail uri={article.imageUrl} />}
+    </Touch>
+  );
+}
+
+export default memo(ArticleRow);

@@ -1,0 +1,17 @@
+import { View } from "react-native";
+import Copy from "../../../shared/components/Copy";
+import { useLocale } from "../../../shared/i18n/LocaleProvider";
+import { useNow } from "../../../shared/stores/clockStore";
+
+export default function ArticleText({ article, className }) {
+  const { age } = useLocale();
+  const now = useNow();
+  return (
+    <View className={`gap-0.5 ${className}`}>
+      <Copy variant="lead">{article.title}</Copy>
+      <Copy variant="caption" tone="muted">
+        {`${article.source} · ${age(Date.parse(article.publishedAt), now)}`}
+      </Copy>
+    </View>
+  );
+}

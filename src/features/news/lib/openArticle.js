@@ -1,0 +1,2 @@
+export const openArticle = (navigation, { link, source }) =>
+  navigation.navigate("Article", { link, source });

@@ -1,0 +1,8 @@
+import * as v from "valibot";
+import { instant } from "../../../../contract/records";
+import { createRecordStore } from "../../../shared/stores/createRecordStore";
+
+/** When the reader last had the app in front of them: stories after that are new. */
+export const useVisit = createRecordStore("visit", { lastSeenAt: [v.nullable(instant), null] });
+
+export const recordVisit = (now) => useVisit.setState({ lastSeenAt: new Date(now).toISOString() });

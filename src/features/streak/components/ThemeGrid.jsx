@@ -1,0 +1,89 @@
+import { LinearGradient } from "expo-linear-gradient";
+import { View } from "react-native";
+import Copy from "../../../shared/components/Copy";
+import Icon from "../../../shared/components/Icon";
+import Touch from "../../../shared/components/Touch";
+import { useLocale } from "../../../shared/i18n/LocaleProvider";
+import { useConfigQuery } from "../../../shared/queries/configQuery";
+import { changeSettings, useSettings } from "../../../shared/stores/settingsStore";
+import { showToast } from "../../../shared/stores/toastStore";
+import { useTheme } from "../../../shared/styles/ThemeProvider";
+import { paletteOf, THEME_IDS } from "../../../shared/styles/themes";
+import { isUnlocked, rewardsOf } from "../lib/streakRules";
+import { useUnlocks } from "../stores/streakStore";
+
+const SWATCH = {
+  width: 44,
+  height: 44,
+  borderRadius: 22,
+  alignItems: "center",
+  justifyContent: "center",
+};
+
+function Swatch({ themeId, reward, isLocked }) {
+  const { t } = useLocale();
+  const { scheme } = useTheme();
+  const isChosen = useSettings((settings) => settings.themeId === themeId);
+  // A reward is shown at its brightest, which is by night.
+  const palette = paletteOf(themeId, reward ? "dark" : scheme);
+  const choose = () =>
+    isLocked
+      ? showToast({
+          key: "streak.lockedToast",
+          values: () => ({ theme: t(`themes.${themeId}`), count: reward.days }),
+        })
+      : changeSettings({ themeId });
+  return (
+    <Touch
+      role="radio"
+      aria-checked={isChosen}
+      onPress={choose}
+      className={`items-center gap-1 px-0.5 py-2 ${reward ? "w-1/3 min-w-[5.75rem]" : "w-1/5 min-w-[4.25rem]"}`}
+    >
+      <LinearGradient
+        colors={[palette.accent, palette.glow]}
+        start={[0, 0]}
+        end={[1, 1]}
+        style={SWATCH}
+      >
+        {(isLocked || isChosen) && (
+          <Icon name={isLocked ? "lock" : "check"} size={22} colour={palette.onAccent} />
+        )}
+      </LinearGradient>
+      <Copy variant="caption" tone={isChosen ? "accent" : "ink"} className="text-center">
+        {t(`themes.${themeId}`)}
+      </Copy>
+      {isLocked && (
+        <Copy variant="caption" tone="muted" className="text-center">
+          {t("streak.keep", { count: reward.days })}
+        </Copy>
+      )}
+    </Touch>
+  );
+}
+
+export default function ThemeGrid() {
+  const { t } = useLocale();
+  const { unlocked } = useUnlocks();
+  const rewards = rewardsOf(useConfigQuery().config);
+  const baseThemes = THEME_IDS.filter((id) => !rewards.some(({ themeId }) => themeId === id));
+  return (
+    <View role="radiogroup" aria-label={t("settings.theme")}>
+      <View className="flex-row flex-wrap">
+        {baseThemes.map((themeId) => (
+          <Swatch key={themeId} themeId={themeId} />
+        ))}
+      </View>
+      <View className="flex-row flex-wrap">
+        {rewards.map((reward) => (
+          <Swatch
+            key={reward.themeId}
+            themeId={reward.themeId}
+            reward={reward}
+            isLocked={!isUnlocked(reward.themeId, unlocked)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
