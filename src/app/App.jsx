@@ -1,0 +1,26 @@
+import "../shared/styles/global.css";
+import { hide, preventAutoHideAsync } from "expo-splash-screen";
+import { useEffect, useState } from "react";
+import Providers from "./Providers";
+import RootStack from "./navigation/RootStack";
+import { prepareApp } from "./prepareApp";
+
+preventAutoHideAsync();
+
+export default function App() {
+  const [isReady, setReady] = useState(false);
+  useEffect(() => {
+    prepareApp().then(() => setReady(true));
+  }, []);
+  useEffect(() => {
+    if (isReady) hide();
+  }, [isReady]);
+
+  return (
+    isReady && (
+      <Providers>
+        <RootStack />
+      </Providers>
+    )
+  );
+}

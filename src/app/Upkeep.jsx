@@ -1,0 +1,63 @@
+import { focusManager } from "@tanstack/react-query";
+import { StatusBar } from "expo-status-bar";
+import { useEffect } from "react";
+import { sweepCache } from "../features/briefing/lib/savedBriefing";
+import { watchAssets } from "../features/markets/queries/useMarkets";
+import { clearNewsCache } from "../features/news/queries/feedQuery";
+import { recordVisit } from "../features/news/stores/visitStore";
+import { startNotifications } from "../features/notifications/lib/startNotifications";
+import { grantRewards, recordOpen, useStreak } from "../features/streak/stores/streakStore";
+import { followPosition } from "../features/weather/lib/locate";
+import { onBackground, onForeground, whenInFront } from "../shared/lib/appState";
+import { watchConnectivity } from "../shared/lib/connectivity";
+import { useConfigQuery } from "../shared/queries/configQuery";
+import { startClock, tickClock } from "../shared/stores/clockStore";
+import { useSettings } from "../shared/stores/settingsStore";
+import { useTheme } from "../shared/styles/ThemeProvider";
+import { keepOffline } from "./keepOffline";
+import { showBriefing } from "./navigation/navigationRef";
+
+function onOpen() {
+  tickClock();
+  recordOpen(Date.now());
+  recordVisit(Date.now());
+  focusManager.setFocused(true);
+  followPosition();
+}
+
+function onLeave() {
+  recordVisit(Date.now());
+  focusManager.setFocused(false);
+}
+
+function startUpkeep() {
+  // iOS mounts the app for a background run too, and that is not an open.
+  whenInFront(onOpen);
+  sweepCache();
+  keepOffline();
+  const stops = [
+    onForeground(onOpen),
+    onBackground(onLeave),
+    startClock(),
+    watchConnectivity(),
+    watchAssets(),
+    useSettings.subscribe((now, before) => now.language !== before.language && clearNewsCache()),
+    startNotifications({ onTap: showBriefing }),
+  ];
+  return () => stops.forEach((stop) => stop());
+}
+
+/** What goes on behind the screens for as long as the app is open. */
+export default function Upkeep() {
+  const { scheme } = useTheme();
+  const { config, isSettled } = useConfigQuery();
+  const best = useStreak((streak) => streak.best);
+
+  useEffect(startUpkeep, []);
+  useEffect(() => {
+    // An unlock is for good, so it waits to hear the operator's thresholds.
+    if (isSettled) grantRewards(config, Date.now());
+  }, [config, isSettled, best]);
+
+  return <StatusBar style={scheme === "dark" ? "light" : "dark"} />;
+}

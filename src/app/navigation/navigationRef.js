@@ -1,0 +1,11 @@
+import { createNavigationContainerRef } from "@react-navigation/native";
+import { useSettings } from "../../shared/stores/settingsStore";
+
+export const navigationRef = createNavigationContainerRef();
+
+/** Before navigation is ready there is nothing to do: the app starts on the Briefing. */
+export function showBriefing() {
+  if (navigationRef.isReady() && useSettings.getState().onboarded) {
+    navigationRef.navigate("Tabs", { screen: "Briefing" }, { pop: true });
+  }
+}

@@ -1,0 +1,16 @@
+import { loadSavedBriefing } from "../features/briefing/lib/savedBriefing";
+import { useStreak, useUnlocks } from "../features/streak/stores/streakStore";
+import { tickClock } from "../shared/stores/clockStore";
+import { loadRecords } from "../shared/stores/createRecordStore";
+import { loadFonts } from "../shared/styles/fonts";
+
+/** All that the first screen waits for. None of it touches the network. */
+export async function prepareApp() {
+  await Promise.allSettled([
+    loadSavedBriefing(),
+    loadRecords([useStreak, useUnlocks]),
+    loadFonts(),
+  ]);
+  // A background run may have started this process hours ago.
+  tickClock();
+}

@@ -1,0 +1,38 @@
+import { View } from "react-native";
+import Awaiting from "../../../shared/components/Awaiting";
+import Copy from "../../../shared/components/Copy";
+import DataMark from "../../../shared/components/DataMark";
+import { useLocale } from "../../../shared/i18n/LocaleProvider";
+import Change from "../../markets/components/Change";
+import Block from "./Block";
+
+export default function MoversBlock({ markets, movers }) {
+  const { t, price } = useLocale();
+  return (
+    <Block
+      testID="briefing-markets"
+      tab="Markets"
+      title={t("briefing.movers")}
+      mark={<DataMark source={markets} />}
+      below={!markets.hasAnswer && <Awaiting source={markets} failure={t("markets.failed")} />}
+    >
+      {markets.hasAnswer && (
+        <View className="flex-row flex-wrap gap-2">
+          {movers.length === 0 && <Copy tone="muted">{t("briefing.noMovers")}</Copy>}
+          {movers.map(({ symbol, quote }) => (
+            <View
+              key={symbol}
+              className="min-w-[28%] grow rounded-button border border-line px-3 py-2.5"
+            >
+              <Copy variant="label">{symbol}</Copy>
+              <Change percent={quote.change24hPct} variant="heading" />
+              <Copy variant="caption" tone="muted">
+                {price(quote.priceUsd)}
+              </Copy>
+            </View>
+          ))}
+        </View>
+      )}
+    </Block>
+  );
+}

@@ -1,0 +1,42 @@
+import { View } from "react-native";
+import Sentence from "../../../shared/components/Sentence";
+import { useLocale } from "../../../shared/i18n/LocaleProvider";
+import { useTheme } from "../../../shared/styles/ThemeProvider";
+import ConditionIcon from "../../weather/components/ConditionIcon";
+import NoWeather from "../../weather/components/NoWeather";
+import { usePlaceSheet } from "../../weather/components/usePlaceSheet";
+import WeatherMark from "../../weather/components/WeatherMark";
+import { describeWeather } from "../../weather/lib/describeWeather";
+import Block from "./Block";
+
+export default function WeatherBlock({ weather, reading }) {
+  const locale = useLocale();
+  const { palette } = useTheme();
+  const [placeSheet, chooseCity] = usePlaceSheet();
+  return (
+    <>
+      <Block
+        testID="briefing-weather"
+        tab="Weather"
+        title={[locale.t("tabs.weather"), weather.placeName].filter(Boolean).join(" · ")}
+        mark={<WeatherMark weather={weather} reading={reading} />}
+        below={!reading && <NoWeather weather={weather} onChooseCity={chooseCity} />}
+      >
+        {reading && (
+          <View className="flex-row flex-wrap items-center gap-x-3">
+            <ConditionIcon
+              code={reading.current.conditionCode}
+              isDay={reading.current.isDay}
+              size={48}
+              palette={palette}
+            />
+            <Sentence className="shrink grow basis-[12rem]">
+              {describeWeather(reading, locale)}
+            </Sentence>
+          </View>
+        )}
+      </Block>
+      {placeSheet}
+    </>
+  );
+}

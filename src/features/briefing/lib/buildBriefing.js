@@ -1,0 +1,37 @@
+import { DAY, HOUR } from "../../../../contract/limits";
+import { deviceWall, startOfDay } from "../../../shared/lib/wallClock";
+import { topMovers } from "../../markets/lib/movers";
+import { countArticlesSince, pickHeadlines } from "../../news/lib/articles";
+import { adviseOutfit } from "../../outfit/lib/adviseOutfit";
+import { readWeather } from "../../weather/lib/readWeather";
+
+function partOfDay(wall) {
+  const hour = (wall - startOfDay(wall)) / HOUR;
+  if (hour < 4) return "night";
+  if (hour < 12) return "morning";
+  return hour < 17 ? "afternoon" : "evening";
+}
+
+const dayOfYear = (wall) =>
+  (startOfDay(wall) - Date.UTC(new Date(wall).getUTCFullYear(), 0, 0)) / DAY;
+
+/**
+ * The briefing at `now`. The screen, the notification and its preview all present this one value.
+ * A part whose widget is off, or that has no data, is null or empty.
+ */
+export function buildBriefing(settings, { snapshot, assets, quotes, feeds, lastSeenAt }, now) {
+  const { widgets } = settings;
+  const wall = deviceWall(now);
+  const reading = widgets.weather && snapshot ? readWeather(snapshot, now) : null;
+  const shownFeeds = widgets.news ? feeds : [];
+  return {
+    wall,
+    partOfDay: partOfDay(wall),
+    dayOfYear: dayOfYear(wall),
+    reading,
+    advice: reading && adviseOutfit(reading, settings),
+    movers: widgets.markets ? topMovers(assets, quotes) : [],
+    headlines: pickHeadlines(shownFeeds, now),
+    newStories: lastSeenAt ? countArticlesSince(shownFeeds, Date.parse(lastSeenAt), now) : 0,
+  };
+}

@@ -1,0 +1,65 @@
+import { useNavigation } from "@react-navigation/native";
+import Header from "../../../shared/components/Header";
+import Notice from "../../../shared/components/Notice";
+import OfflineBar from "../../../shared/components/OfflineBar";
+import Screen from "../../../shared/components/Screen";
+import ScrollBody from "../../../shared/components/ScrollBody";
+import { useRefresh } from "../../../shared/components/useRefresh";
+import { useLocale } from "../../../shared/i18n/LocaleProvider";
+import { queryClient } from "../../../shared/lib/queryClient";
+import { configQuery } from "../../../shared/queries/configQuery";
+import Advice from "../../outfit/components/Advice";
+import StreakBadge from "../../streak/components/StreakBadge";
+import WeatherMark from "../../weather/components/WeatherMark";
+import HeadlinesBlock from "../components/HeadlinesBlock";
+import Hero from "../components/Hero";
+import MoversBlock from "../components/MoversBlock";
+import WeatherBlock from "../components/WeatherBlock";
+import { useBriefing } from "../queries/useBriefing";
+
+const configSource = {
+  refresh: () => queryClient.refetchQueries({ queryKey: configQuery.queryKey }),
+};
+
+export default function BriefingScreen() {
+  const { t, date } = useLocale();
+  const navigation = useNavigation();
+  const { briefing, widgets, weather, markets, news, newsSource } = useBriefing();
+  const { reading, advice } = briefing;
+  const refresh = useRefresh([configSource, weather, markets, newsSource]);
+
+  return (
+    <Screen>
+      <Header above={date(briefing.wall)} title={t(`briefing.greeting.${briefing.partOfDay}`)}>
+        {refresh.button}
+        <StreakBadge
+          testID="briefing-streak"
+          onPress={() => navigation.navigate("Settings", { section: "streak" })}
+        />
+      </Header>
+      <OfflineBar sources={[...(reading ? [weather] : []), markets, newsSource]} />
+      <ScrollBody refreshControl={refresh.control}>
+        <Hero briefing={briefing} />
+        {advice && (
+          <Advice
+            testID="briefing-outfit"
+            advice={advice}
+            mark={<WeatherMark weather={weather} reading={reading} />}
+          />
+        )}
+        {widgets.weather && <WeatherBlock weather={weather} reading={reading} />}
+        {widgets.markets && <MoversBlock markets={markets} movers={briefing.movers} />}
+        {widgets.news && (
+          <HeadlinesBlock news={news} source={newsSource} headlines={briefing.headlines} />
+        )}
+        {!Object.values(widgets).includes(true) && (
+          <Notice
+            message={t("briefing.noWidgets")}
+            action={t("briefing.openSettings")}
+            onPress={() => navigation.navigate("Settings")}
+          />
+        )}
+      </ScrollBody>
+    </Screen>
+  );
+}

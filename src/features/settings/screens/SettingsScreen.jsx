@@ -1,0 +1,94 @@
+import { useNavigation, useRoute } from "@react-navigation/native";
+import { useEffect, useRef, useState } from "react";
+import { View } from "react-native";
+import { LANGUAGES } from "../../../../contract/records";
+import Copy from "../../../shared/components/Copy";
+import Header from "../../../shared/components/Header";
+import Row from "../../../shared/components/Row";
+import Screen from "../../../shared/components/Screen";
+import ScrollBody from "../../../shared/components/ScrollBody";
+import Section from "../../../shared/components/Section";
+import SettingChips from "../../../shared/components/SettingChips";
+import SwitchRow from "../../../shared/components/SwitchRow";
+import { useLocale } from "../../../shared/i18n/LocaleProvider";
+import {
+  APPEARANCES,
+  changeSettings,
+  TEMP_UNITS,
+  useSettings,
+  WIDGETS,
+} from "../../../shared/stores/settingsStore";
+import CategoryChips from "../../news/components/CategoryChips";
+import NotificationSettings from "../../notifications/components/NotificationSettings";
+import OutfitSettings from "../../outfit/components/OutfitSettings";
+import StreakDetails from "../../streak/components/StreakDetails";
+import ThemeGrid from "../../streak/components/ThemeGrid";
+
+function WidgetSwitches() {
+  const { t } = useLocale();
+  const widgets = useSettings((settings) => settings.widgets);
+  return (
+    <View>
+      {WIDGETS.map((widget) => (
+        <SwitchRow
+          key={widget}
+          label={t(`tabs.${widget}`)}
+          value={widgets[widget]}
+          onChange={(on) => changeSettings({ widgets: { ...widgets, [widget]: on } })}
+        />
+      ))}
+    </View>
+  );
+}
+
+/** The Briefing's flame leads straight to the streak, which is the last section. */
+function useScrollToStreak() {
+  const { params } = useRoute();
+  const page = useRef(null);
+  const [isLaidOut, setLaidOut] = useState(false);
+  useEffect(() => {
+    if (isLaidOut && params?.section === "streak") page.current.scrollToEnd({ animated: false });
+  }, [isLaidOut, params]);
+  return { ref: page, onContentSizeChange: () => setLaidOut(true) };
+}
+
+export default function SettingsScreen() {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  return (
+    <Screen>
+      <Header above={t("settings.above")} title={t("tabs.settings")} />
+      <ScrollBody {...useScrollToStreak()}>
+        <Section title={t("settings.widgets")}>
+          <WidgetSwitches />
+        </Section>
+        <Section title={t("settings.notification")}>
+          <NotificationSettings />
+        </Section>
+        <Section title={t("outfit.title")}>
+          <OutfitSettings />
+        </Section>
+        <Section title={t("news.favourites")}>
+          <CategoryChips />
+          <Row label={t("feeds.manage")} onPress={() => navigation.navigate("Feeds")} />
+        </Section>
+        <Section title={t("settings.display")}>
+          <View>
+            <SettingChips setting="language" values={LANGUAGES} />
+            <SettingChips setting="tempUnit" values={TEMP_UNITS} />
+            <SettingChips setting="appearance" values={APPEARANCES} />
+          </View>
+        </Section>
+        <Section title={t("settings.theme")}>
+          <ThemeGrid />
+        </Section>
+        <Section title={t("streak.title")}>
+          <StreakDetails />
+        </Section>
+        <Copy variant="caption" tone="muted">
+          {t("settings.privacy")}
+        </Copy>
+      </ScrollBody>
+    </Screen>
+  );
+}

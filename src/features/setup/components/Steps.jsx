@@ -1,0 +1,53 @@
+import { Keyboard, View } from "react-native";
+import { LANGUAGES } from "../../../../contract/records";
+import Copy from "../../../shared/components/Copy";
+import Icon from "../../../shared/components/Icon";
+import SettingChips from "../../../shared/components/SettingChips";
+import TimeRow from "../../../shared/components/TimeRow";
+import { useLocale } from "../../../shared/i18n/LocaleProvider";
+import { APPEARANCES, changeSettings, useSettings } from "../../../shared/stores/settingsStore";
+import CategoryChips from "../../news/components/CategoryChips";
+import PlacePicker from "../../weather/components/PlacePicker";
+import { useWeather } from "../../weather/queries/useWeather";
+
+export function WelcomeStep() {
+  return (
+    <View>
+      <SettingChips setting="language" values={LANGUAGES} />
+      <SettingChips setting="appearance" values={APPEARANCES} />
+    </View>
+  );
+}
+
+export function PlaceStep() {
+  // Also fetches the weather, so that the first briefing opens with it.
+  const { placeName } = useWeather();
+  return (
+    <View className="gap-3">
+      {placeName && (
+        <View role="status" className="flex-row items-center gap-2 rounded-button bg-soft p-gutter">
+          <Icon name="check" tone="accent" />
+          <Copy variant="heading" className="shrink">
+            {placeName}
+          </Copy>
+        </View>
+      )}
+      <PlacePicker locateTestID="setup-use-location" onChosen={Keyboard.dismiss} />
+    </View>
+  );
+}
+
+export function InterestsStep() {
+  const { t } = useLocale();
+  const notifyTime = useSettings((settings) => settings.notifyTime);
+  return (
+    <View className="gap-4">
+      <CategoryChips />
+      <TimeRow
+        label={t("setup.notifyAt")}
+        value={notifyTime}
+        onChange={(time) => changeSettings({ notifyTime: time })}
+      />
+    </View>
+  );
+}
