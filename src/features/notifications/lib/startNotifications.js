@@ -1,0 +1,3 @@
+import { notifier } from "./notifier";
+
+export const startNotifications = ({ onTap }) => notifier.onTap(onTap);
