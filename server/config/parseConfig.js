@@ -27,8 +27,12 @@ const quoteSource = v.strictObject({
   ),
 });
 
+const { key: category, value: feedLists } = remoteConfig.entries.categoryFeeds;
+
+// Stricter than the app, so that a misspelt field is reported and not ignored.
 const configFile = v.strictObject({
   ...v.partial(remoteConfig).entries,
+  categoryFeeds: v.optional(v.record(category, v.strictObject(feedLists.entries))),
   // Allowed and ignored, so that a saved /config answer is a valid file.
   fetchedAt: v.optional(v.string()),
   quoteSource: v.optional(quoteSource),

@@ -20,7 +20,9 @@ const CLOCK_SUFFIX =
   /^\s*(?:(?<half>[ap])\.?m\b\.?)?\s*(?<zone>\p{L}{1,5}(?!\p{L}))?\s*(?:(?<sign>[+\-−])(?<hours>\d{1,2}):?(?<minutes>\d{2})?(?!\d))?/iu;
 const CALENDAR_FORMS = [
   /(?<!\d)(?<year>\d{4})[-/.年](?<month>\d{1,2})[-/.月](?<day>\d{1,2})(?!\d)/u,
-  // With dots the day always leads. With slashes it may not, so those are no date.
+  // With dots the day always leads. With slashes, only a day over 12 tells the order.
+  /(?<!\d)(?<day>1[3-9]|[23]\d)\/(?<month>\d{1,2})\/(?<year>\d{4})/u,
+  /(?<!\d)(?<month>\d{1,2})\/(?<day>1[3-9]|[23]\d)\/(?<year>\d{4})/u,
   /(?<!\d)(?<day>\d{1,2})\.(?<month>\d{1,2})\.(?<year>\d{4})/u,
   /(?<!\d)(?<day>\d{1,2})(?:st|nd|rd|th|er)?[\s.-]*(?:de )?(?<month>\p{L}{3,})[\s.,-]*(?:de )?(?<year>\d{4}|\d{2})(?!\d)/u,
   /(?<month>\p{L}{3,})\.?\s+(?<day>\d{1,2})(?:st|nd|rd|th)?[\s,]+(?<year>\d{4})/u,
@@ -46,7 +48,7 @@ function listMonthNames() {
 
 function monthNumber(written) {
   if (/^\d+$/.test(written)) return Number(written);
-  monthNames ??= listMonthNames();
+  monthNames ??= [...listMonthNames(), ["mrz", 3]];
   const word = plainWord(written);
   return monthNames.find(([name]) => name.startsWith(word))?.[1];
 }

@@ -6,9 +6,10 @@ const IMAGE_FILE = /\.(?:jpe?g|png|gif|webp|avif)(?:[?#]|$)/i;
 const HIDDEN_STYLE = /display:\s*none|visibility:\s*hidden|(?:^|[;\s])(?:width|height):\s*[01]px/i;
 // Counters, spacers and share buttons that state no size.
 const NOT_A_PICTURE = [
-  /\/\/(?:pixel|stats?|counter|track(?:er|ing)?|beacon|analytics)\./i,
+  /\/\/(?:pixel|counter|track(?:er|ing)?|beacon|analytics)\./i,
   /\/(?:pixel|1x1|spacer|blank|clear|transparent|beacon|stat|track(?:er|ing)?|tracking[-_]pixel)(?:\.(?:gif|png|php))?(?:\?|$)/i,
   /\/~(?:r|ff)\/|\/~\/i\/|feedsportal\.com|doubleclick\.net|\/1\.0\/comments\//i,
+  /\/(?:twitter|facebook|share|rss)[-_](?:icon|button)/i,
 ];
 
 const isTiny = (side) => /^\d+(?:px)?$/.test(side) && Number.parseInt(side) <= MAX_PIXEL_SIDE;
@@ -23,8 +24,9 @@ function imagesInHtml(html) {
   if (!/<img/i.test(html)) return images;
   new Parser({
     onopentag(name, { src, "data-src": lazySrc, width, height, style = "" }) {
+      const url = lazySrc ?? src;
       if (name !== "img" || HIDDEN_STYLE.test(style)) return;
-      images.push({ url: lazySrc ?? src, width, height });
+      if (!NOT_A_PICTURE.some((pattern) => pattern.test(url))) images.push({ url, width, height });
     },
   }).end(html);
   return images;
@@ -44,7 +46,7 @@ export function findThumbnail(entry, entryBase) {
   for (const [images, base] of candidates(entry, entryBase)) {
     for (const { url, width, height } of images) {
       const link = isTiny(width) || isTiny(height) ? null : webLink(url, base);
-      if (link && !NOT_A_PICTURE.some((pattern) => pattern.test(link))) return link;
+      if (link) return link;
     }
   }
   return null;

@@ -9,6 +9,7 @@ import { createNameIndex } from "./nameIndex.js";
 
 const MAX_RESULTS = 10;
 const NEAR_KM = 50;
+const SHORT_COUNTRY_NAMES = { US: "USA США", GB: "UK", AE: "UAE", RU: "РФ" };
 
 const readTable = (name) =>
   tsvParse(readFileSync(new URL(`data/${name}`, import.meta.url), "utf8"));
@@ -29,7 +30,12 @@ function createAreaLookup() {
       const country = Object.fromEntries(
         countries.map(([lang, names]) => [lang, names.of(countryCode)]),
       );
-      const names = [...Object.values(region ?? {}), ...Object.values(country), code];
+      const names = [
+        ...Object.values(region ?? {}),
+        ...Object.values(country),
+        code,
+        SHORT_COUNTRY_NAMES[countryCode],
+      ];
       areas.set(code, { region, country, words: ` ${fold(names.join(" "))}` });
     }
     return areas.get(code);

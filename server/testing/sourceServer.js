@@ -6,7 +6,7 @@ import { createServer } from "node:http";
  * replaced at any time. It is `(url, response) => body`: bytes and text are sent as they are,
  * anything else as JSON, and undefined leaves the response to the function.
  */
-export async function startSource(answer, host = "127.0.0.1") {
+export async function startSource(answer) {
   const server = createServer(async (request, response) => {
     const url = new URL(request.url, source.url);
     source.requests.push({ url, headers: request.headers });
@@ -14,14 +14,15 @@ export async function startSource(answer, host = "127.0.0.1") {
     if (body === undefined) return;
     response.end(typeof body === "string" || Buffer.isBuffer(body) ? body : JSON.stringify(body));
   });
-  await once(server.listen({ port: 0, host, backlog: 2048 }), "listening");
+  await once(server.listen({ port: 0, host: "127.0.0.1", backlog: 2048 }), "listening");
   const { port } = server.address();
   const source = {
-    url: `http://${host}:${port}`,
+    url: `http://127.0.0.1:${port}`,
     port,
     answer,
     requests: [],
     async close() {
+      if (!server.listening) return;
       server.close().closeAllConnections();
       await once(server, "close");
     },
