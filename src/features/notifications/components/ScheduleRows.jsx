@@ -1,0 +1,66 @@
+import { View } from "react-native";
+import { DAY } from "../../../../contract/limits";
+import Chips from "../../../shared/components/Chips";
+import SwitchRow from "../../../shared/components/SwitchRow";
+import TimeRow from "../../../shared/components/TimeRow";
+import { useLocale } from "../../../shared/i18n/LocaleProvider";
+import {
+  changeSettings,
+  toggledKeepingOne,
+  useSettings,
+  WEEKDAYS,
+} from "../../../shared/stores/settingsStore";
+import { showToast } from "../../../shared/stores/toastStore";
+import { WEEKEND } from "../lib/slots";
+
+const A_SUNDAY = Date.UTC(2026, 0, 4);
+
+function toggleDay(day) {
+  const notifyDays = toggledKeepingOne(WEEKDAYS, useSettings.getState().notifyDays, day);
+  if (notifyDays) changeSettings({ notifyDays });
+  else showToast({ key: "notifications.keepOneDay" });
+}
+
+export default function ScheduleRows() {
+  const { t, weekday } = useLocale();
+  const notifyTime = useSettings((settings) => settings.notifyTime);
+  const notifyDays = useSettings((settings) => settings.notifyDays);
+  const weekendTime = useSettings((settings) => settings.weekendTime);
+  const hasWeekend = WEEKEND.some((day) => notifyDays.includes(day));
+
+  return (
+    <View>
+      <TimeRow
+        label={t("notifications.time")}
+        value={notifyTime}
+        onChange={(time) => changeSettings({ notifyTime: time })}
+      />
+      <View className="py-2">
+        <Chips
+          label={t("notifications.days")}
+          options={WEEKDAYS.map((day) => ({
+            value: day,
+            label: t(`notifications.day.${day}`),
+            spoken: weekday(A_SUNDAY + day * DAY),
+          }))}
+          chosen={notifyDays}
+          onPress={toggleDay}
+        />
+      </View>
+      {hasWeekend && (
+        <SwitchRow
+          label={t("notifications.weekendSwitch")}
+          value={weekendTime !== null}
+          onChange={(on) => changeSettings({ weekendTime: on ? notifyTime : null })}
+        />
+      )}
+      {hasWeekend && weekendTime !== null && (
+        <TimeRow
+          label={t("notifications.weekendTime")}
+          value={weekendTime}
+          onChange={(time) => changeSettings({ weekendTime: time })}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,65 @@
+/**
+ * The Notifier interface, kept in memory. A `time` is `{id, date, time, wall, at, isPinned}`, a
+ * `text` is `{title, body}`, and an entry is the two merged. Nothing fires until `fire` is called.
+ */
+export function createMemoryNotifier({ permission = "granted" } = {}) {
+  const scheduled = new Map();
+  const tray = new Map();
+  const tapListeners = new Set();
+
+  return {
+    /** Whether an entry can be listed as pending though it will never fire. */
+    mayLoseAlarms: false,
+
+    /** Replaces the entry with the same id. */
+    async schedule(time, text) {
+      scheduled.set(time.id, { ...time, ...text });
+    },
+
+    /** Delivers at once. */
+    async show(time, text) {
+      tray.set(time.id, { ...time, ...text });
+    },
+
+    /** One entry, or without an id all of them. */
+    async cancel(id) {
+      if (id === undefined) scheduled.clear();
+      else scheduled.delete(id);
+    },
+
+    /** "granted", "denied", "undetermined" or "unsupported". Prompts only with `{ask: true}`. */
+    permission: async () => permission,
+
+    pending: async () => [...scheduled.values()],
+
+    shown: async () => [...tray.values()],
+
+    async dismiss(id) {
+      tray.delete(id);
+    },
+
+    /** When the system's own clock next reads `wall`, or null if it has no view of its own. */
+    nextInstantOf: async () => null,
+
+    onTap(listener) {
+      tapListeners.add(listener);
+      return () => tapListeners.delete(listener);
+    },
+
+    // The rest is what a phone's system would do.
+
+    /** Delivers, and returns, the entries that are due at `now`. */
+    fire(now) {
+      const due = [...scheduled.values()].filter((entry) => entry.at <= now);
+      for (const entry of due) {
+        scheduled.delete(entry.id);
+        tray.set(entry.id, entry);
+      }
+      return due;
+    },
+
+    nextDueAt: () => Math.min(...[...scheduled.values()].map((entry) => entry.at)),
+
+    tap: () => tapListeners.forEach((listener) => listener()),
+  };
+}

@@ -1,0 +1,22 @@
+import { DAY } from "../../../../contract/limits";
+import { dateOf, timeOfDay } from "../../../shared/lib/wallClock";
+
+/** With today and yesterday that makes 62 at most, under the 64 that iOS keeps. */
+export const DAYS_AHEAD = 60;
+
+export const WEEKEND = [6, 0];
+
+/**
+ * The reader's chosen times from yesterday, whose alarm may still be on its way, to the end of the
+ * window. `today` is a wall midnight.
+ */
+export function chosenSlots({ notifyTime, notifyDays, weekendTime }, today) {
+  const days = Array.from({ length: DAYS_AHEAD + 2 }, (_, index) => today + (index - 1) * DAY);
+  return days.flatMap((day) => {
+    const weekday = new Date(day).getUTCDay();
+    if (!notifyDays.includes(weekday)) return [];
+    const time = (WEEKEND.includes(weekday) && weekendTime) || notifyTime;
+    const date = dateOf(day);
+    return { id: `briefing-${date}`, date, time, wall: day + timeOfDay(time) };
+  });
+}
