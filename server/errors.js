@@ -14,13 +14,29 @@ const STATUS_BY_CODE = {
 
 /** A failure whose message is safe to send and to log: it quotes no request, answer or key. */
 export class ApiError extends Error {
-  constructor(code, message, { retryAfterMs } = {}) {
+  constructor(code, message) {
     super(message);
     this.code = code;
     this.statusCode = STATUS_BY_CODE[code];
+  }
+}
+
+/** A source as a whole is down or overloaded, whatever it was asked for. */
+export class SourceDownError extends ApiError {
+  constructor(code, message, retryAfterMs) {
+    super(code, message);
     this.retryAfterMs = retryAfterMs;
   }
 }
 
 /** A mistake in the environment or the config file, worded for the operator. */
 export class SetupError extends Error {}
+
+/** An unexpected error for the log: where it happened, without a message that may quote a request. */
+export function whereItFailed(error) {
+  const frames = String(error.stack)
+    .replace(error.message, "")
+    .split("\n")
+    .filter((line) => line.startsWith("    at "));
+  return [`Unexpected ${error.name}`, ...frames].join("\n");
+}

@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { renameSync, rmSync, writeFileSync } from "node:fs";
+import { readFileSync, renameSync, rmSync, writeFileSync } from "node:fs";
 import { test } from "node:test";
 import { DEFAULT_CONFIG } from "../../contract/defaultConfig.js";
 import { SetupError } from "../errors.js";
@@ -104,4 +104,13 @@ test("a mistake in the environment stops the start and names the variable", asyn
   }
   const PORT = new URL((await startBackend(t)).url).port;
   await assert.rejects(startBackend(t, { PORT }), /the port is taken; set PORT/);
+});
+
+test("the example file for operators is valid", () => {
+  const bytes = readFileSync(new URL("../../deploy/config.example.json", import.meta.url));
+  const { remote, quoteSource } = parseConfig(bytes);
+  assert.deepEqual(
+    Object.keys(quoteSource.ids),
+    remote.assetCatalogue.map(({ symbol }) => symbol),
+  );
 });

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import * as v from "valibot";
 import { MAX_TITLE_LENGTH } from "../../contract/limits.js";
 import { feedAnswer } from "../../contract/records.js";
@@ -32,7 +32,7 @@ const FIRST_ITEMS = {
   "a byte-order mark": [`\ufeff${declared("utf-8")}${titled("Мир")}`, { title: "Мир" }],
   "UTF-16": [Buffer.from(`\ufeff${titled("Мир")}`, "utf16le"), { title: "Мир" }],
   "white space before the declaration": [
-    `\n  ${declared("utf-8")}${titled("Мир")}`,
+    Buffer.from(`\r\n  ${declared("windows-1251")}${WINDOWS_1251_TITLE}`, "latin1"),
     { title: "Мир" },
   ],
   "a script's warning before the root": [

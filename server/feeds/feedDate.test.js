@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { parseFeedDate } from "./feedDate.js";
 
 // A date without a zone must not depend on where the server stands.

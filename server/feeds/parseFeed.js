@@ -7,6 +7,7 @@ import { findThumbnail } from "./thumbnail.js";
 import { baseInside, webLink } from "./webLink.js";
 
 const MAX_EXCERPT_LENGTH = 100;
+const WHITE_SPACE = [0x09, 0x0a, 0x0d, 0x20];
 const ABSOLUTE = /^https?:\/\//i;
 
 // RSS gives a text as a string, and Atom as {value, type}.
@@ -78,11 +79,13 @@ function readItem({ item, time }, feedBase, siteLink) {
   };
 }
 
+// Publishers' templates put blank lines before the XML declaration, which must come first.
+const trimStart = (bytes) => bytes.subarray(bytes.findIndex((byte) => !WHITE_SPACE.includes(byte)));
+
 /** A feed's bytes as `{title, items}`: the newest items, then undated ones in their own order. */
 export function parseFeed({ bytes, charset, url }) {
-  const { feed, items: written } = parseFeedDocument(
-    decodeBuffer(bytes, { transportLayerEncodingLabel: charset, defaultEncoding: "utf-8" }),
-  );
+  const encoding = { transportLayerEncodingLabel: charset, defaultEncoding: "utf-8" };
+  const { feed, items: written } = parseFeedDocument(decodeBuffer(trimStart(bytes), encoding));
   if (written.length === 0) throw notAFeed("it has no items");
   const base = baseInside(feed, url);
   const siteLink = webLink(pageLinks(feed).find(Boolean), base) ?? webLink(url);

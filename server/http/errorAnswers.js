@@ -1,5 +1,5 @@
 import { STATUS_CODES } from "node:http";
-import { ApiError } from "../errors.js";
+import { ApiError, whereItFailed } from "../errors.js";
 import { API_HEADERS } from "./answerCache.js";
 
 export const notFound = () => new ApiError("not_found", "There is nothing at this address.");
@@ -13,14 +13,6 @@ function describe(error) {
     return { statusCode: error.statusCode, code: "bad_request", message };
   }
   return new ApiError("internal_error", "The server failed. Its log says where.");
-}
-
-function whereItFailed(error) {
-  const frames = String(error.stack)
-    .replace(error.message, "")
-    .split("\n")
-    .filter((line) => line.startsWith("    at "));
-  return [`Unexpected ${error.name}`, ...frames].join("\n");
 }
 
 export const createErrorHandler = (log) => (error, request, reply) => {

@@ -1,4 +1,5 @@
 import { fold } from "./fold.js";
+import { packTexts } from "./packedTexts.js";
 
 // Scores are in powers of ten of population.
 const EXACT_BONUS = 1.5;
@@ -26,7 +27,7 @@ function firstAtOrAfter(sorted, text) {
   let [low, high] = [0, sorted.length];
   while (low < high) {
     const middle = (low + high) >>> 1;
-    if (sorted[middle] < text) low = middle + 1;
+    if (sorted.at(middle) < text) low = middle + 1;
     else high = middle;
   }
   return low;
@@ -40,26 +41,27 @@ function keepBest(best, match, limit) {
   best.sort((a, b) => b.score - a.score || a.id - b.id).splice(limit);
 }
 
+function sortedEntries(places) {
+  const entries = places.flatMap((place, id) => {
+    const size = Math.log10(place.population + 1);
+    return Array.from(searchKeys(place), ([key, penalty]) => ({ key, id, score: size - penalty }));
+  });
+  return entries.sort((a, b) => (a.key < b.key ? -1 : a.key > b.key ? 1 : 0));
+}
+
 /** Prefix search over `{names, aliases, population}` records. A place's id is its position. */
 export function createNameIndex(places) {
-  const entries = [];
-  places.forEach((place, id) => {
-    const size = Math.log10(place.population + 1);
-    for (const [key, penalty] of searchKeys(place))
-      entries.push({ key, id, score: size - penalty });
-  });
-  entries.sort((a, b) => (a.key < b.key ? -1 : a.key > b.key ? 1 : 0));
-  const keys = entries.map(({ key }) => key);
+  const entries = sortedEntries(places);
+  const keys = packTexts(entries.map(({ key }) => key));
   const ids = Uint32Array.from(entries, ({ id }) => id);
   const scores = Float32Array.from(entries, ({ score }) => score);
-  entries.length = 0;
 
-  return function findIds(prefix, limit, accepts = () => true) {
-    const exactBonus = prefix.length >= MIN_EXACT_LENGTH ? EXACT_BONUS : 0;
+  return function findIds(prefix, limit, accepts) {
+    const exactEnd = prefix.length >= MIN_EXACT_LENGTH ? firstAtOrAfter(keys, `${prefix} `) : 0;
     const end = firstAtOrAfter(keys, `${prefix}\uffff`);
     const best = [];
     for (let at = firstAtOrAfter(keys, prefix); at < end; at += 1) {
-      const score = scores[at] + (keys[at].length === prefix.length ? exactBonus : 0);
+      const score = scores[at] + (at < exactEnd ? EXACT_BONUS : 0);
       const couldRank = best.length < limit || score > best.at(-1).score;
       if (couldRank && accepts(ids[at])) keepBest(best, { id: ids[at], score }, limit);
     }

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import * as v from "valibot";
 import { place } from "../../contract/records.js";
 import { startBackend } from "../testing/backend.js";
@@ -73,7 +73,7 @@ test("any two letters give at most ten different places, as their folded form do
   const holds = (first, second) => {
     const found = loadGazetteer().search(first + second, "en");
     assert.ok(found.length <= 10);
-    assert.equal(new Set(found.map(({ names }) => names)).size, found.length);
+    assert.equal(new Set(found.map((city) => JSON.stringify(city))).size, found.length);
     assert.deepEqual(found, loadGazetteer().search(fold(first + second), "en"));
   };
   fc.assert(fc.property(letter, letter, holds), { seed: 1 });

@@ -1,5 +1,6 @@
 import { LRUCache } from "lru-cache";
 import { MINUTE, SECOND } from "../../contract/limits.js";
+import { SourceDownError } from "../errors.js";
 
 const FIRST_PAUSE_MS = 2 * SECOND;
 const LONGEST_PAUSE_MS = 2 * MINUTE;
@@ -20,22 +21,28 @@ function pauseAfter(failures, { retryAfterMs }) {
 export function createBackoff(now) {
   const troubles = new LRUCache({ max: 2000 });
 
-  function recordFailure(source, failures, error) {
-    troubles.set(source, { failures, error, until: now() + pauseAfter(failures, error) });
+  function recordFailure(name, failures, error) {
+    troubles.set(name, { failures, error, until: now() + pauseAfter(failures, error) });
   }
 
-  return async function attempt(source, load) {
-    const trouble = troubles.get(source);
-    if (trouble && now() < trouble.until) throw trouble.error;
+  return async function attempt({ key, source = key }, load) {
+    const earlier = new Map([key, source].map((name) => [name, troubles.get(name)]));
+    const troubled = [...earlier].filter(([, trouble]) => trouble);
+    for (const [, { until, error }] of troubled) if (now() < until) throw error;
     // Renewing the pause lets only this request probe a source that may still be down.
-    if (trouble) recordFailure(source, trouble.failures, trouble.error);
+    for (const [name, { failures, error }] of troubled) recordFailure(name, failures, error);
+    const forget = () => earlier.forEach((trouble, name) => troubles.delete(name));
     try {
       const value = await load();
-      troubles.delete(source);
+      forget();
       return value;
     } catch (error) {
+      // A bad answer about one place must not shut out the readers of all the others.
+      const isDown = error instanceof SourceDownError;
+      if (!isDown) forget();
+      const blamed = isDown ? source : key;
       // Counted from the start of the attempt, so requests that fail together count once.
-      recordFailure(source, (trouble?.failures ?? 0) + 1, error);
+      recordFailure(blamed, (earlier.get(blamed)?.failures ?? 0) + 1, error);
       throw error;
     }
   };

@@ -1,9 +1,9 @@
-import axios from "axios";
+import { create as createClient } from "axios";
 import { SECOND } from "../../contract/limits.js";
-import { ApiError } from "../errors.js";
+import { ApiError, SourceDownError } from "../errors.js";
 import { MEGABYTE } from "./units.js";
 
-const client = axios.create({
+const client = createClient({
   responseType: "stream",
   validateStatus: null,
   // A proxy would connect on our behalf, past the check for private addresses.
@@ -12,14 +12,15 @@ const client = axios.create({
 });
 
 export const timedOut = (name) =>
-  new ApiError("source_timed_out", `${name} did not answer in time.`);
+  new SourceDownError("source_timed_out", `${name} did not answer in time.`);
 
 function statusFailure(name, { status, headers }) {
-  const seconds = Number(headers["retry-after"]);
-  const retryAfterMs = seconds > 0 ? seconds * SECOND : 0;
-  return new ApiError("source_failed", `${name} answered with status ${status}.`, {
-    retryAfterMs: status === 429 || retryAfterMs > 0 ? retryAfterMs : undefined,
-  });
+  const message = `${name} answered with status ${status}.`;
+  if (status < 500 && status !== 429) return new ApiError("source_failed", message);
+  const requestedMs = Number(headers["retry-after"]) * SECOND;
+  // A 429 asks for a pause even when it names none.
+  const retryAfterMs = requestedMs > 0 ? requestedMs : status === 429 ? 0 : undefined;
+  return new SourceDownError("source_failed", message, retryAfterMs);
 }
 
 // Only the code of a network error is passed on: its message names the address.
@@ -30,7 +31,7 @@ function asApiError(error, { name, explain }, signal) {
   }
   return (
     explain?.({ errorCode: error.code }) ??
-    new ApiError("source_failed", `${name} could not be read (${error.code ?? error.name}).`)
+    new SourceDownError("source_failed", `${name} could not be read (${error.code ?? error.name}).`)
   );
 }
 

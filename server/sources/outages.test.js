@@ -75,6 +75,16 @@ test("a failing source is asked ever more rarely, whatever the place", async (t)
   assert.deepEqual(askedAt, [0, 1, 3, 7, 15, 31]);
 });
 
+test("bad answers about one place pause that place and no other", async (t) => {
+  const { backend, source, healthy, paths } = await startConfigured(t);
+  source.answer = (url) => (url.searchParams.get("latitude") === "90" ? "{nan}" : healthy(url));
+  for (let request = 0; request < 10; request += 1) {
+    assert.equal((await backend.get("/weather?lat=90&lon=0")).status, 502);
+  }
+  assert.equal(source.requests.length, 2);
+  assert.equal((await backend.get(paths.weather)).status, 200);
+});
+
 test("Retry-After is honoured", async (t) => {
   const { backend, source, healthy, paths } = await startConfigured(t);
   source.answer = status(429, { "retry-after": "300" });

@@ -3,6 +3,7 @@ import { LRUCache } from "lru-cache";
 import { DAY, SECOND } from "../../contract/limits.js";
 import { createBackoff } from "./backoff.js";
 import { withDeadline } from "./deadline.js";
+import { createSingleFlight } from "./singleFlight.js";
 
 const KEEP_LAST_GOOD_MS = DAY;
 const STALE_RECHECK_MS = 5 * SECOND;
@@ -21,7 +22,7 @@ export function createSourceCache({ freshMs, maxBytes }, { now, sourceTimeoutMs,
     maxSize: maxBytes,
     sizeCalculation: ({ packed }, key) => packed.length + key.length + ENTRY_OVERHEAD_BYTES,
   });
-  const pending = new Map();
+  const once = createSingleFlight();
   const attempt = createBackoff(now);
 
   const isYoungerThan = (entry, ms) => entry && Math.abs(now() - entry.fetchedAt) < ms;
@@ -37,9 +38,9 @@ export function createSourceCache({ freshMs, maxBytes }, { now, sourceTimeoutMs,
       throw error;
     });
 
-  async function refresh({ key, source = key, load }, lastGood) {
+  async function refresh({ key, source, load }, lastGood) {
     try {
-      const value = await attempt(source, () => loadInTime(load));
+      const value = await attempt({ key, source }, () => loadInTime(load));
       const fetchedAt = now();
       entries.set(key, { packed: pack(value), fetchedAt });
       return result(value, fetchedAt, false);
@@ -47,16 +48,13 @@ export function createSourceCache({ freshMs, maxBytes }, { now, sourceTimeoutMs,
       const isOutage = error.statusCode >= 500;
       if (!isOutage || !isYoungerThan(lastGood, KEEP_LAST_GOOD_MS)) throw error;
       return result(unpack(lastGood.packed), lastGood.fetchedAt, true);
-    } finally {
-      pending.delete(key);
     }
   }
 
-  /** Takes `{key, load(signal), source}`. Keys with the same `source` back off together. */
+  /** Takes `{key, load(signal), source}`. While a `source` is down, all its keys wait. */
   return async function read(wanted) {
     const entry = entries.get(wanted.key);
     if (isYoungerThan(entry, freshMs)) return result(unpack(entry.packed), entry.fetchedAt, false);
-    if (!pending.has(wanted.key)) pending.set(wanted.key, refresh(wanted, entry));
-    return pending.get(wanted.key);
+    return once(wanted.key, () => refresh(wanted, entry));
   };
 }

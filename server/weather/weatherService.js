@@ -6,7 +6,7 @@ import { createSourceCache } from "../sources/sourceCache.js";
 import { fetchForecast } from "./fetchForecast.js";
 import { forecastAt } from "./forecastAt.js";
 
-const CACHE = { freshMs: 15 * MINUTE, maxBytes: 32 * MEGABYTE };
+const CACHE = { freshMs: 15 * MINUTE, maxBytes: 24 * MEGABYTE };
 // Every zone's hours and days begin on a quarter of an hour.
 const QUARTER_HOUR = 15 * MINUTE;
 
