@@ -8,9 +8,10 @@ const onPhone = (platform) => ({
   resolver: "react-native-worklets/jest/resolver.js",
   setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/test/deviceMocks.js"],
   moduleNameMapper: {
-    "\\.css$": "<rootDir>/test/empty.js",
+    "\\.(css|otf)$": "<rootDir>/test/empty.js",
     // Their built files were compiled without the worklets plugin.
     "^react-native-draggable-flatlist$": "react-native-draggable-flatlist/src",
+    "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src",
     "^react-native-gesture-handler/ReanimatedSwipeable$":
       "react-native-gesture-handler/src/components/ReanimatedSwipeable",
   },

@@ -24,7 +24,11 @@ export const instant = v.pipe(
   v.string(),
   v.check((text) => !Number.isNaN(Date.parse(text)), "Expected an ISO date and time"),
 );
-export const calendarDate = v.pipe(v.string(), v.isoDate());
+export const calendarDate = v.pipe(
+  v.string(),
+  v.isoDate(),
+  v.check((date) => new Date(date).toJSON()?.startsWith(date), "Expected a date that exists"),
+);
 export const webUrl = v.pipe(
   v.string(),
   v.maxLength(MAX_URL_LENGTH),

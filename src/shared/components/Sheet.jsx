@@ -12,7 +12,15 @@ const SNAP_POINTS = ["88%"];
 // The close button is the accessible way out, so the library's English-only labels stay silent.
 const Backdrop = (props) => (
   <View aria-hidden pointerEvents="box-none" className="absolute inset-0">
-    <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessible={false} />
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      accessibilityHint={null}
+    />
   </View>
 );
 

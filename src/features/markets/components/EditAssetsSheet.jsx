@@ -74,7 +74,7 @@ function Catalogue({ assets }) {
         {untracked.map((asset) => (
           <Touch
             key={asset.symbol}
-            aria-label={t("markets.add", { name: asset.name })}
+            aria-label={t("markets.add", { name: `${asset.symbol} ${asset.name}` })}
             disabled={isFull}
             onPress={() => saveAssets([...assets, asset])}
             className="flex-row items-center"

@@ -8,7 +8,9 @@ export default function ArticleText({ article, className }) {
   const now = useNow();
   return (
     <View className={`gap-0.5 ${className}`}>
-      <Copy variant="lead">{article.title}</Copy>
+      <Copy testID="headline" variant="lead">
+        {article.title}
+      </Copy>
       <Copy variant="caption" tone="muted">
         {`${article.source} · ${age(Date.parse(article.publishedAt), now)}`}
       </Copy>

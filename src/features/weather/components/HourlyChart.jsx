@@ -1,7 +1,6 @@
 import { useState } from "react";
 import { ScrollView, View } from "react-native";
 import Svg, { Circle, Line, Polyline } from "react-native-svg";
-import Card from "../../../shared/components/Card";
 import Copy from "../../../shared/components/Copy";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import { useTheme } from "../../../shared/styles/ThemeProvider";
@@ -9,6 +8,7 @@ import { conditionWords } from "../lib/describeWeather";
 import ConditionIcon from "./ConditionIcon";
 
 const HOURS_SHOWN = 12;
+const LABEL_EVERY = 3;
 const PLOT_HEIGHT = 56;
 const PLOT_MARGIN = 8;
 // So that a steady day draws a flat line, not a mountain range.
@@ -42,7 +42,14 @@ function Plot({ hours, peak, width }) {
   );
 }
 
-function HourColumn({ hour, isPeak }) {
+/** A label that may be wider than its column. */
+const Wide = (props) => (
+  <View className="h-[1rem] w-[4.5rem]">
+    <Copy variant="caption" className="text-center" {...props} />
+  </View>
+);
+
+function HourColumn({ hour, isPeak, showsTime, showsChance }) {
   const locale = useLocale();
   const { t, temp, percent, language } = locale;
   const { palette } = useTheme();
@@ -59,16 +66,11 @@ function HourColumn({ hour, isPeak }) {
       accessible
       role="img"
       aria-label={spoken.filter(Boolean).join(", ")}
-      className="w-[3.375rem] items-center justify-end gap-1"
+      className="w-[1.625rem] grow items-center gap-1"
     >
-      <Copy variant="caption" tone="muted" className="grow text-center">
-        {/* A 12-hour time may be too wide for one line. */}
-        {when.replace("\u00a0", " ")}
-      </Copy>
-      <ConditionIcon code={hour.conditionCode} isDay={hour.isDay} size={28} palette={palette} />
-      <Copy variant="label" tone={isPeak ? "accent" : "ink"}>
-        {temp(hour.tempC)}
-      </Copy>
+      <Wide tone="muted">{showsTime ? when : ""}</Wide>
+      <ConditionIcon code={hour.conditionCode} isDay={hour.isDay} size={24} palette={palette} />
+      <Wide tone={isPeak ? "accent" : "ink"}>{temp(hour.tempC)}</Wide>
       <View style={{ height: PLOT_HEIGHT }} />
       <View className="h-7 w-4 justify-end">
         <View
@@ -76,9 +78,7 @@ function HourColumn({ hour, isPeak }) {
           style={{ height: `${hour.rainChancePct ?? (hour.wet ? 50 : 0)}%` }}
         />
       </View>
-      <Copy variant="caption" tone={hour.wet ? "accent" : "muted"}>
-        {chance ?? "–"}
-      </Copy>
+      <Wide tone={hour.wet ? "accent" : "muted"}>{showsChance ? chance : ""}</Wide>
     </View>
   );
 }
@@ -87,23 +87,32 @@ export default function HourlyChart({ reading }) {
   const { t } = useLocale();
   const [width, setWidth] = useState(0);
   const hours = reading.hours.slice(0, HOURS_SHOWN);
-  const peak = hours.reduce((warmest, hour) => (hour.tempC > warmest.tempC ? hour : warmest));
+  const highest = (field) => hours.reduce((top, hour) => (hour[field] > top[field] ? hour : top));
+  const peak = highest("tempC");
+  const wettest = hours.indexOf(highest("rainChancePct"));
   return (
-    <Card className="overflow-hidden !px-0">
+    <View className="overflow-hidden rounded-card border border-line py-gutter">
       <ScrollView
         horizontal
         tabIndex={0}
         role="group"
         aria-label={t("weather.nextHours")}
         showsHorizontalScrollIndicator={false}
+        contentContainerStyle={{ flexGrow: 1 }}
       >
         <View
           testID="weather-hours"
-          className="mx-1 flex-row"
+          className="mx-3 grow flex-row"
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         >
-          {hours.map((hour) => (
-            <HourColumn key={hour.at} hour={hour} isPeak={hour === peak} />
+          {hours.map((hour, index) => (
+            <HourColumn
+              key={hour.at}
+              hour={hour}
+              isPeak={hour === peak}
+              showsTime={index % LABEL_EVERY === 0}
+              showsChance={(index - wettest) % LABEL_EVERY === 0}
+            />
           ))}
           {/* Laid over the gap in each column, above the bar and its figure. */}
           <View className="absolute bottom-[1rem] mb-[36px]">
@@ -111,6 +120,6 @@ export default function HourlyChart({ reading }) {
           </View>
         </View>
       </ScrollView>
-    </Card>
+    </View>
   );
 }
