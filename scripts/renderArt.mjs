@@ -1,14 +1,14 @@
 // Draws the app's icons from the real Figure, and contact sheets of all the art into .cache/art/.
-import { existsSync } from "node:fs";
 import { createRequire } from "node:module";
-import { delimiter, dirname, join, resolve } from "node:path";
+import { dirname, join, resolve } from "node:path";
 import { fileURLToPath } from "node:url";
 import { compileFunction } from "node:vm";
 
 import { transformFileSync } from "@babel/core";
-import { chromium } from "playwright-core";
 import { createElement } from "react";
 import { renderToStaticMarkup } from "react-dom/server";
+
+import { launchBrowser } from "./lib/programs.mjs";
 
 const ROOT = fileURLToPath(new URL("..", import.meta.url));
 const IMAGES = "src/shared/assets/images";
@@ -94,12 +94,7 @@ const sheets = {
   ]),
 };
 
-const executablePath =
-  process.env.CHROME_PATH ??
-  process.env.PATH.split(delimiter)
-    .map((folder) => join(folder, "chromium"))
-    .find(existsSync);
-const browser = await chromium.launch({ executablePath });
+const browser = await launchBrowser();
 const page = await browser.newPage();
 
 async function save(folder, name, html) {
