@@ -19,7 +19,7 @@ const zones = [
 ];
 
 module.exports = defineConfig([
-  { ignores: ["dist", ".cache", ".expo", "ios", "android", "**/node_modules"] },
+  { ignores: ["**/dist", ".cache", ".expo", "ios", "android", "**/node_modules"] },
   expo,
   {
     rules: {
