@@ -13,7 +13,6 @@ export const PAGE_HEADERS = {
     "style-src 'self' 'unsafe-inline'",
     "img-src 'self' data: blob: http: https:",
     "font-src 'self' data:",
-    "frame-src http: https:",
     "object-src 'none'",
     "base-uri 'none'",
     "frame-ancestors 'self'",
