@@ -11,6 +11,9 @@ export function createMemoryNotifier({ permission = "granted" } = {}) {
     /** Whether an entry can be listed as pending though it will never fire. */
     mayLoseAlarms: false,
 
+    /** Whether an entry that is not pinned keeps its wall time in another zone. */
+    followsZone: false,
+
     /** Replaces the entry with the same id. */
     async schedule(time, text) {
       scheduled.set(time.id, { ...time, ...text });

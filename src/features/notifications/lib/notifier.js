@@ -60,6 +60,8 @@ async function isChannelMuted(name) {
 export const notifier = {
   mayLoseAlarms: isAndroid,
 
+  followsZone: !isAndroid,
+
   schedule: (time, text) => send(time, text, triggerFor(time)),
 
   show: (time, text) => send(time, text, isAndroid ? { channelId: CHANNEL } : null),

@@ -1,10 +1,10 @@
 import { DAY, HOUR, MINUTE } from "../../../../contract/limits";
 import { deviceOffset, deviceWall, startOfDay } from "../../../shared/lib/wallClock";
 import { notifier } from "./notifier";
+import { WIDEST_OFFSET_MS } from "./slots";
 
 // A clock has `wallOf(at)`, and `place(slot)`, which gives a slot its instant.
 
-const WIDEST_OFFSET_MS = 14 * HOUR;
 // Noon on these days is still ahead in every zone. The far one tells apart zones that agree today.
 const PROBE_DAYS = [2, 58];
 

@@ -1,5 +1,6 @@
 import { DAY, HOUR, MINUTE } from "../../../../contract/limits";
 import { dateOf } from "../../../shared/lib/wallClock";
+import { WIDEST_OFFSET_MS } from "./slots";
 
 // Around its time an entry may be firing, or held back by an inexact alarm, so it is left alone.
 const HANDS_OFF_BEFORE_MS = MINUTE;
@@ -12,12 +13,15 @@ const SPENT_KEPT_MS = 3 * DAY;
 const isFiring = ({ at }, now) => at - HANDS_OFF_BEFORE_MS <= now && now <= at + HANDS_OFF_AFTER_MS;
 
 /** The system never says what it delivered: what was written and is gone must have been. */
-function spentEntries(written, pendingById, today, now) {
+function spentEntries({ written, followsZone }, pendingById, today, now) {
   // If the farthest is gone too, the schedule was wiped, not delivered.
   const isWiped = !pendingById.has(written.at(-1)?.id);
-  return written.filter(({ id, date, at }) => {
+  return written.filter(({ id, date, time, at }) => {
     if (pendingById.has(id) || now - at > SPENT_KEPT_MS) return false;
-    return at <= now || (!isWiped && (date === today || at - now < SMALL_CLOCK_CHANGE_MS));
+    if (at <= now || isWiped) return at <= now;
+    // The reader may have been further east since it was written.
+    const hasComeSomewhere = Date.parse(`${date}T${time}Z`) - WIDEST_OFFSET_MS <= now;
+    return date === today || at - now < SMALL_CLOCK_CHANGE_MS || (followsZone && hasComeSomewhere);
   });
 }
 
@@ -31,10 +35,10 @@ const isSame = (entry, time, text) =>
  * ledger, oldest first. `textFor(slot, isNext)` gives `{title, body, hasFigures}`, and `rearm` is
  * how many of the nearest entries to write even if they look right.
  */
-export function planSchedule({ slots, pending, written, textFor, wallOf, rearm = 0 }, now) {
+export function planSchedule({ slots, pending, textFor, wallOf, rearm, ...history }, now) {
   const today = dateOf(wallOf(now));
   const pendingById = new Map(pending.map((entry) => [entry.id, entry]));
-  const spent = spentEntries(written, pendingById, today, now);
+  const spent = spentEntries(history, pendingById, today, now);
   const keep = new Set();
   const upcoming = [];
   const write = [];

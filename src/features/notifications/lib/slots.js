@@ -1,10 +1,13 @@
-import { DAY } from "../../../../contract/limits";
+import { DAY, HOUR } from "../../../../contract/limits";
 import { dateOf, timeOfDay } from "../../../shared/lib/wallClock";
 
 /** With today and yesterday that makes 62 at most, under the 64 that iOS keeps. */
-export const DAYS_AHEAD = 60;
+const DAYS_AHEAD = 60;
 
 export const WEEKEND = [6, 0];
+
+/** No zone is further from UTC. */
+export const WIDEST_OFFSET_MS = 14 * HOUR;
 
 /**
  * The reader's chosen times from yesterday, whose alarm may still be on its way, to the end of the

@@ -26,7 +26,8 @@ async function makePlan({ wallOf, place }, rearm) {
   const plain = plainText(locale);
   const textFor = (slot, isNext) => (isNext ? textAt(slot.at, locale) : plain);
   const { written } = useLedger.getState();
-  return planSchedule({ slots, pending, written, textFor, wallOf, rearm }, Date.now());
+  const { followsZone } = notifier;
+  return planSchedule({ slots, pending, written, followsZone, textFor, wallOf, rearm }, Date.now());
 }
 
 /** In an order that is safe to be killed in at any step. Resolves to the ids that were refused. */
