@@ -14,6 +14,8 @@ import { showToast } from "../../../shared/stores/toastStore";
 import { WEEKEND } from "../lib/slots";
 
 const A_SUNDAY = Date.UTC(2026, 0, 4);
+// Seven thumb-sized chips do not fit one line, so the week breaks where it naturally does.
+const DAY_ROWS = { week: WEEKDAYS.filter((day) => !WEEKEND.includes(day)), weekend: WEEKEND };
 
 function toggleDay(day) {
   const notifyDays = toggledKeepingOne(WEEKDAYS, useSettings.getState().notifyDays, day);
@@ -35,17 +37,20 @@ export default function ScheduleRows() {
         value={notifyTime}
         onChange={(time) => changeSettings({ notifyTime: time })}
       />
-      <View className="py-2">
-        <Chips
-          label={t("notifications.days")}
-          options={WEEKDAYS.map((day) => ({
-            value: day,
-            label: t(`notifications.day.${day}`),
-            spoken: weekday(A_SUNDAY + day * DAY),
-          }))}
-          chosen={notifyDays}
-          onPress={toggleDay}
-        />
+      <View className="gap-2 py-2">
+        {Object.entries(DAY_ROWS).map(([name, days]) => (
+          <Chips
+            key={name}
+            label={t(`notifications.days.${name}`)}
+            options={days.map((day) => ({
+              value: day,
+              label: t(`notifications.day.${day}`),
+              spoken: weekday(A_SUNDAY + day * DAY),
+            }))}
+            chosen={notifyDays}
+            onPress={toggleDay}
+          />
+        ))}
       </View>
       {hasWeekend && (
         <SwitchRow
