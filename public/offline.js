@@ -19,6 +19,13 @@ self.addEventListener("activate", (event) => {
   );
 });
 
+// Phone browsers show the morning notification through this worker.
+self.addEventListener("notificationclick", (event) => {
+  event.notification.close();
+  const open = ([page]) => page?.focus() ?? self.clients.openWindow("/");
+  event.waitUntil(self.clients.matchAll({ type: "window" }).then(open));
+});
+
 self.addEventListener("fetch", (event) => {
   const url = new URL(event.request.url);
   const path = url.pathname === "/" ? "/index.html" : url.pathname;

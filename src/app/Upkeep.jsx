@@ -53,7 +53,15 @@ export default function Upkeep() {
   const { config, isSettled } = useConfigQuery();
   const best = useStreak((streak) => streak.best);
 
-  useEffect(startUpkeep, []);
+  useEffect(() => {
+    // After the first frame, since most of it redraws the Briefing or speaks to the system.
+    let stop;
+    const timer = setTimeout(() => (stop = startUpkeep()), 0);
+    return () => {
+      clearTimeout(timer);
+      stop?.();
+    };
+  }, []);
   useEffect(() => {
     // An unlock is for good, so it waits to hear the operator's thresholds.
     if (isSettled) grantRewards(config, Date.now());
