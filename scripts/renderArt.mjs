@@ -1,4 +1,5 @@
 // Draws the app's icons from the real Figure, and contact sheets of all the art into .cache/art/.
+import { existsSync } from "node:fs";
 import { createRequire } from "node:module";
 import { dirname, join, resolve } from "node:path";
 import { fileURLToPath } from "node:url";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import FORMAT_1 from "./fixtures/format1.json";
 
 const KEYS = Object.keys(FORMAT_1);

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { DAY, HOUR } from "../../../../contract/limits";
 import { advanceStreak, newlyEarned, rewardsOf } from "./streakRules";
 

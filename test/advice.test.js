@@ -1,11 +1,11 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import * as v from "valibot";
-import { CONDITION_CODES } from "../../../../contract/conditions";
-import { HOUR } from "../../../../contract/limits";
-import { weatherSnapshot } from "../../../../contract/records";
-import { buildSnapshot, localeOf } from "../../../../test/builders";
-import { describeWeather } from "../../weather/lib/describeWeather";
-import { readWeather } from "../../weather/lib/readWeather";
+import { CONDITION_CODES } from "../contract/conditions";
+import { HOUR } from "../contract/limits";
+import { weatherSnapshot } from "../contract/records";
+import { buildSnapshot, localeOf } from "./builders";
+import { describeWeather } from "../src/features/weather/lib/describeWeather";
+import { readWeather } from "../src/features/weather/lib/readWeather";
 import { adviseOutfit } from "./adviseOutfit";
 import { bandFor, BANDS } from "./bands";
 import { figureLabel, outfitHeadline, outfitLines } from "./describeOutfit";
