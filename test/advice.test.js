@@ -6,10 +6,14 @@ import { weatherSnapshot } from "../contract/records";
 import { buildSnapshot, localeOf } from "./builders";
 import { describeWeather } from "../src/features/weather/lib/describeWeather";
 import { readWeather } from "../src/features/weather/lib/readWeather";
-import { adviseOutfit } from "./adviseOutfit";
-import { bandFor, BANDS } from "./bands";
-import { figureLabel, outfitHeadline, outfitLines } from "./describeOutfit";
-import { explainOutfit } from "./explainOutfit";
+import { adviseOutfit } from "../src/features/outfit/lib/adviseOutfit";
+import { bandFor, BANDS } from "../src/features/outfit/lib/bands";
+import {
+  figureLabel,
+  outfitHeadline,
+  outfitLines,
+} from "../src/features/outfit/lib/describeOutfit";
+import { explainOutfit } from "../src/features/outfit/lib/explainOutfit";
 
 const MIDNIGHT = Date.parse("2027-03-03T00:00:00Z");
 const DEFAULTS = { hoursOut: { from: "08:00", to: "20:00" }, comfort: "neutral" };
