@@ -3,6 +3,7 @@ const { defineConfig } = require("eslint/config");
 const globals = require("globals");
 
 const STANDALONE = ["weather", "outfit", "markets", "news", "streak", "ads"];
+const UNCLASSED = "ActivityIndicator FlatList Image KeyboardAvoidingView ScrollView".split(" ");
 
 // Imports run one way: app → composing features → standalone features → shared → contract ← server.
 const zones = [
@@ -25,6 +26,18 @@ module.exports = defineConfig([
     rules: {
       "import/no-restricted-paths": ["error", { zones }],
       "no-unused-vars": ["error", { argsIgnorePattern: "^_", ignoreRestSiblings: true }],
+    },
+  },
+  {
+    files: ["src/**/*.jsx"],
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: `JSXOpeningElement[name.name=/^(${UNCLASSED.join("|")})/] > [name.name=/[cC]lassName$/]`,
+          message: "This component ignores classes; see src/shared/styles/classedComponents.js.",
+        },
+      ],
     },
   },
   {

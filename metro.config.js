@@ -2,10 +2,16 @@ const { getDefaultConfig } = require("expo/metro-config");
 const { withNativeWind } = require("nativewind/metro");
 
 const config = getDefaultConfig(__dirname);
-// A module runs when it is first used, so start-up pays only for the Briefing.
+// Leaves imports to Babel, which makes them lazy; see babel.config.js.
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+  transform: { experimentalImportSupport: false, inlineRequires: true },
 });
+
+const CLASSED_COMPONENTS = require.resolve("./src/shared/styles/classedComponents");
+config.resolver.resolveRequest = (context, name, platform) => {
+  const isClassList = name === "./components" && context.originModulePath.endsWith("wrap-jsx.js");
+  return context.resolveRequest(context, isClassList ? CLASSED_COMPONENTS : name, platform);
+};
 
 module.exports = withNativeWind(config, {
   input: "./src/shared/styles/global.css",

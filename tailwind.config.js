@@ -14,10 +14,10 @@ module.exports = {
       ...Object.fromEntries(COLOURS.map((name) => [name, `var(--${name})`])),
     },
     fontFamily: {
-      regular: "PretendardRegular",
-      strong: "PretendardMedium",
-      heavy: "PretendardSemiBold",
-      loud: "PretendardBold",
+      regular: ["PretendardRegular", "sans-serif"],
+      strong: ["PretendardMedium", "sans-serif"],
+      heavy: ["PretendardSemiBold", "sans-serif"],
+      loud: ["PretendardBold", "sans-serif"],
     },
     fontSize: {
       figure: type(56, 64),

@@ -2,8 +2,8 @@ import { execFileSync } from "node:child_process";
 import { cssToReactNativeRuntimeOptions } from "nativewind/dist/metro/common";
 import { Platform } from "react-native";
 import { cssToReactNativeRuntime } from "react-native-css-interop/dist/css-to-rn";
-import "react-native-css-interop/dist/runtime/components";
 import { injectData } from "react-native-css-interop/dist/runtime/native/styles";
+import "../src/shared/styles/classedComponents";
 
 export { warnings as styleWarnings } from "react-native-css-interop/dist/runtime/native/globals";
 

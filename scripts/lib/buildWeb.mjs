@@ -1,19 +1,17 @@
-import { cpSync, readFileSync, writeFileSync } from "node:fs";
+import { readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { digestOf, filesUnder, unlessUnchanged } from "./files.mjs";
 import { announce, ROOT, run } from "./run.mjs";
+import { addFont } from "./webFont.mjs";
 
 const INPUTS = [
-  ...["src", "contract", "public", "index.js", "package-lock.json", "scripts/lib/buildWeb.mjs"],
+  ...["src", "contract", "public", "index.js", "package-lock.json", "scripts/lib"],
   ...["app", "babel", "metro", "tailwind"].map((tool) => `${tool}.config.js`),
 ];
 
-function copyFonts(output) {
-  for (const weight of ["Regular", "Medium", "SemiBold", "Bold"]) {
-    const file = `PretendardStd-${weight}.woff2`;
-    const from = join(ROOT, "node_modules/pretendard-std/dist/web/static/woff2", file);
-    cpSync(from, join(ROOT, output, "fonts", file));
-  }
+function fillPage(output) {
+  const page = join(ROOT, output, "index.html");
+  writeFileSync(page, readFileSync(page, "utf8").replace("<!-- fonts -->", addFont(output)));
 }
 
 /** Tells the service worker which files make up this build. */
@@ -31,6 +29,6 @@ export const buildWeb = (output = "dist") =>
   unlessUnchanged(`${output}/.built`, INPUTS, () => {
     announce("Building the web app (about a minute the first time)");
     run("npx", ["expo", "export", "--platform", "web", "--output-dir", output]);
-    copyFonts(output);
+    fillPage(output);
     fillServiceWorker(output);
   });

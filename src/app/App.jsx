@@ -1,6 +1,7 @@
 import "../shared/styles/global.css";
 import { hide, preventAutoHideAsync } from "expo-splash-screen";
 import { useEffect, useState } from "react";
+import { finishLaunch } from "../shared/stores/launchStore";
 import Providers from "./Providers";
 import RootStack from "./navigation/RootStack";
 import { prepareApp } from "./prepareApp";
@@ -13,7 +14,9 @@ export default function App() {
     prepareApp().then(() => setReady(true));
   }, []);
   useEffect(() => {
-    if (isReady) hide();
+    if (!isReady) return;
+    hide();
+    finishLaunch();
   }, [isReady]);
 
   return (

@@ -5,6 +5,7 @@ import Toast from "../shared/components/Toast";
 import LocaleProvider from "../shared/i18n/LocaleProvider";
 import { removeCached } from "../shared/lib/cacheStorage";
 import { queryClient } from "../shared/lib/queryClient";
+import { useIsLaunched } from "../shared/stores/launchStore";
 import ThemeProvider from "../shared/styles/ThemeProvider";
 import Upkeep from "./Upkeep";
 
@@ -19,6 +20,8 @@ async function forgetFetchedData() {
   await removeCached();
 }
 
+const LaunchedUpkeep = () => useIsLaunched() && <Upkeep />;
+
 export default function Providers({ children }) {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics ?? NO_INSETS}>
@@ -27,7 +30,7 @@ export default function Providers({ children }) {
           <ThemeProvider>
             <CrashGuard beforeRetry={forgetFetchedData}>
               {children}
-              <Upkeep />
+              <LaunchedUpkeep />
             </CrashGuard>
             <Toast />
           </ThemeProvider>

@@ -1,5 +1,4 @@
 import { focusManager } from "@tanstack/react-query";
-import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
 import { sweepCache } from "../features/briefing/lib/savedBriefing";
 import { watchAssets } from "../features/markets/queries/useMarkets";
@@ -13,12 +12,10 @@ import { watchConnectivity } from "../shared/lib/connectivity";
 import { useConfigQuery } from "../shared/queries/configQuery";
 import { startClock, tickClock } from "../shared/stores/clockStore";
 import { useSettings } from "../shared/stores/settingsStore";
-import { useTheme } from "../shared/styles/ThemeProvider";
 import { keepOffline } from "./keepOffline";
 import { showBriefing } from "./navigation/navigationRef";
 
 function onOpen() {
-  tickClock();
   recordOpen(Date.now());
   recordVisit(Date.now());
   focusManager.setFocused(true);
@@ -36,6 +33,7 @@ function startUpkeep() {
   sweepCache();
   keepOffline();
   const stops = [
+    onForeground(tickClock),
     onForeground(onOpen),
     onBackground(onLeave),
     startClock(),
@@ -49,23 +47,14 @@ function startUpkeep() {
 
 /** What goes on behind the screens for as long as the app is open. */
 export default function Upkeep() {
-  const { scheme } = useTheme();
   const { config, isSettled } = useConfigQuery();
   const best = useStreak((streak) => streak.best);
 
-  useEffect(() => {
-    // After the first frame, since most of it redraws the Briefing or speaks to the system.
-    let stop;
-    const timer = setTimeout(() => (stop = startUpkeep()), 0);
-    return () => {
-      clearTimeout(timer);
-      stop?.();
-    };
-  }, []);
+  useEffect(() => startUpkeep(), []);
   useEffect(() => {
     // An unlock is for good, so it waits to hear the operator's thresholds.
     if (isSettled) grantRewards(config, Date.now());
   }, [config, isSettled, best]);
 
-  return <StatusBar style={scheme === "dark" ? "light" : "dark"} />;
+  return null;
 }

@@ -5,6 +5,7 @@ import { useSettings } from "../../shared/stores/settingsStore";
 import { useTheme } from "../../shared/styles/ThemeProvider";
 import { awaitScreen, deferredScreen } from "./deferred";
 import { navigationRef } from "./navigationRef";
+import { NO_HEADER } from "./noHeader";
 import Tabs from "./Tabs";
 
 const Stack = createNativeStackNavigator();
@@ -22,7 +23,7 @@ export default function RootStack() {
   );
   return (
     <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={awaitScreen}>
+      <Stack.Navigator screenOptions={NO_HEADER} screenLayout={awaitScreen}>
         {onboarded ? (
           <>
             <Stack.Screen name="Tabs" component={Tabs} />

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { awaitScreen } from "./deferred";
+import { NO_HEADER } from "./noHeader";
 import TabBar from "./TabBar";
 import { TABS } from "./tabTable";
 
@@ -9,7 +10,7 @@ export default function Tabs() {
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false }}
+      screenOptions={NO_HEADER}
       screenLayout={awaitScreen}
     >
       {TABS.map(({ name, component }) => (

@@ -1,6 +1,9 @@
+import { cssInterop } from "nativewind";
 import { TextInput, View } from "react-native";
 import { useTheme } from "../styles/ThemeProvider";
 import Copy from "./Copy";
+
+cssInterop(TextInput, { className: "style" });
 
 export default function Field({ label, error, ...rest }) {
   const { palette, scheme } = useTheme();

@@ -1,5 +1,6 @@
 import { hashKey, useQueries } from "@tanstack/react-query";
 import { useEffect, useReducer } from "react";
+import { useIsLaunched } from "../stores/launchStore";
 import { readCached } from "./cacheStorage";
 import { queryClient } from "./queryClient";
 
@@ -29,6 +30,7 @@ const isRestored = (query) => restored.has(hashKey(query.queryKey));
 /** `useQueries` that looks on the device first, and polls only while `active`. */
 export function useSavedQueries(queries, { active = true, combine } = {}) {
   const [, rerender] = useReducer((count) => count + 1, 0);
+  const isLaunched = useIsLaunched();
   const waiting = queries.filter((query) => !isRestored(query));
   useEffect(() => {
     if (waiting.length) restoreQueries(waiting).then(rerender);
@@ -40,5 +42,7 @@ export function useSavedQueries(queries, { active = true, combine } = {}) {
       refetchInterval: query.staleTime,
     })),
     combine,
+    // Nothing is fetched until the saved answers are on show.
+    subscribed: isLaunched,
   });
 }

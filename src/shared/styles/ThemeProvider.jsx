@@ -1,3 +1,4 @@
+import { StatusBar } from "expo-status-bar";
 import { vars } from "nativewind";
 import { createContext, use, useDeferredValue, useMemo } from "react";
 import { useColorScheme, View } from "react-native";
@@ -35,6 +36,7 @@ export default function ThemeProvider({ children }) {
   return (
     <ThemeContext value={theme}>
       <ThemeSurface>{children}</ThemeSurface>
+      <StatusBar style={scheme === "dark" ? "light" : "dark"} />
     </ThemeContext>
   );
 }

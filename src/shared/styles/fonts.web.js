@@ -1,2 +1,2 @@
-// The page declares and preloads the fonts (public/index.html), so nothing waits for them.
+// The page declares and preloads the fonts (scripts/lib/webFont.mjs), so nothing waits for them.
 export const loadFonts = async () => {};

@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import Svg, { Line, Path } from "react-native-svg";
+import AfterLaunch from "../../../shared/components/AfterLaunch";
 import Copy from "../../../shared/components/Copy";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import { useTheme } from "../../../shared/styles/ThemeProvider";
@@ -8,30 +9,45 @@ import { figureLabel } from "../../outfit/lib/describeOutfit";
 import { mottoFor } from "../lib/mottoFor";
 
 const NO_EXTRAS = [];
+const TAIL = 8;
+const FIGURE = 176;
+const RULE = 9;
 
-export default function Hero({ briefing: { advice, dayOfYear } }) {
+/** The speech bubble's tail, the figure, and the rule that it stands on. */
+function Scene({ advice }) {
   const locale = useLocale();
   const { palette } = useTheme();
   return (
-    <View className="items-center">
-      <View className="max-w-full rounded-button border border-line px-4 py-2">
-        <Copy testID="briefing-motto" variant="small" className="text-center">
-          {mottoFor(dayOfYear, locale.language)}
-        </Copy>
-      </View>
-      <Svg width={16} height={9} style={{ marginTop: -1 }} aria-hidden>
+    <>
+      <Svg width={16} height={TAIL + 1} style={{ marginTop: -1 }} aria-hidden>
         <Path d="M0 0l8 8 8-8" fill={palette.page} stroke={palette.line} />
       </Svg>
       <Figure
         band={advice?.band.id ?? null}
         extras={advice?.extras ?? NO_EXTRAS}
         palette={palette}
-        size={176}
+        size={FIGURE}
         label={figureLabel(advice, locale)}
       />
-      <Svg width="100%" height={9} aria-hidden>
+      <Svg width="100%" height={RULE} aria-hidden>
         <Line x1={0} x2="100%" y1={8} y2={8} stroke={palette.line} strokeDasharray="5 5" />
       </Svg>
+    </>
+  );
+}
+
+export default function Hero({ briefing: { advice, dayOfYear } }) {
+  const { language } = useLocale();
+  return (
+    <View className="items-center">
+      <View className="max-w-full rounded-button border border-line px-4 py-2">
+        <Copy testID="briefing-motto" variant="small" className="text-center">
+          {mottoFor(dayOfYear, language)}
+        </Copy>
+      </View>
+      <AfterLaunch height={TAIL + FIGURE + RULE}>
+        <Scene advice={advice} />
+      </AfterLaunch>
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import AfterLaunch from "../../../shared/components/AfterLaunch";
 import Sentence from "../../../shared/components/Sentence";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import { useTheme } from "../../../shared/styles/ThemeProvider";
@@ -8,6 +9,8 @@ import { usePlaceSheet } from "../../weather/components/usePlaceSheet";
 import WeatherMark from "../../weather/components/WeatherMark";
 import { describeWeather } from "../../weather/lib/describeWeather";
 import Block from "./Block";
+
+const ICON = 48;
 
 export default function WeatherBlock({ weather, reading }) {
   const locale = useLocale();
@@ -24,12 +27,14 @@ export default function WeatherBlock({ weather, reading }) {
       >
         {reading && (
           <View className="flex-row flex-wrap items-center gap-x-3">
-            <ConditionIcon
-              code={reading.current.conditionCode}
-              isDay={reading.current.isDay}
-              size={48}
-              palette={palette}
-            />
+            <AfterLaunch width={ICON} height={ICON}>
+              <ConditionIcon
+                code={reading.current.conditionCode}
+                isDay={reading.current.isDay}
+                size={ICON}
+                palette={palette}
+              />
+            </AfterLaunch>
             <Sentence className="shrink grow basis-[12rem]">
               {describeWeather(reading, locale)}
             </Sentence>

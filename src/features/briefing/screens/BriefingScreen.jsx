@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo, useDeferredValue } from "react";
 import Header from "../../../shared/components/Header";
 import Notice from "../../../shared/components/Notice";
 import OfflineBar from "../../../shared/components/OfflineBar";
@@ -21,10 +22,9 @@ const configSource = {
   refresh: () => queryClient.refetchQueries({ queryKey: configQuery.queryKey }),
 };
 
-export default function BriefingScreen() {
+const Briefing = memo(function Briefing({ briefing, widgets, weather, markets, news, newsSource }) {
   const { t, date } = useLocale();
   const navigation = useNavigation();
-  const { briefing, widgets, weather, markets, news, newsSource } = useBriefing();
   const { reading, advice } = briefing;
   const refresh = useRefresh([configSource, weather, markets, newsSource]);
 
@@ -62,4 +62,9 @@ export default function BriefingScreen() {
       </ScrollBody>
     </Screen>
   );
+});
+
+export default function BriefingScreen() {
+  // Deferred, so that an answer that arrives never blocks a tap or a scroll.
+  return <Briefing {...useDeferredValue(useBriefing())} />;
 }

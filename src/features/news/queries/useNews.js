@@ -1,10 +1,10 @@
 import { replaceEqualDeep } from "@tanstack/react-query";
 import { useMemo, useState } from "react";
 import { FRESH_MS } from "../../../../contract/limits";
+import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import { describeSource } from "../../../shared/lib/describeSource";
 import { useSavedQueries } from "../../../shared/lib/savedQueries";
 import { useConfigQuery } from "../../../shared/queries/configQuery";
-import { useSettings } from "../../../shared/stores/settingsStore";
 import { categorySources, customSources } from "../lib/feedSources";
 import { useFeeds } from "../stores/feedsStore";
 import { answeredFeeds, feedQuery } from "./feedQuery";
@@ -20,7 +20,7 @@ function useStable(value) {
 /** The feeds of `categories`, or the reader's own for "custom". `describe` takes the articles shown. */
 export function useNews(categories) {
   const { config, isSettled } = useConfigQuery();
-  const language = useSettings((settings) => settings.language);
+  const { language } = useLocale();
   const isCustom = categories === "custom";
   const ownFeeds = useFeeds((state) => (isCustom ? state.feeds : null));
   // The bundled lists are only for when the operator's cannot be had.

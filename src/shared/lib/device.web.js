@@ -1,0 +1,6 @@
+// In browsers expo-localization does not know the clock's style.
+
+export const deviceLanguage = () => (/^ru\b/i.test(navigator.language) ? "ru" : "en");
+
+export const deviceUses24Hours = () =>
+  !new Intl.DateTimeFormat(navigator.language, { hour: "numeric" }).resolvedOptions().hour12;

@@ -1,0 +1,14 @@
+import { AppState } from "react-native";
+import { create } from "zustand";
+
+const useLaunch = create(() => ({ isLaunched: false }));
+
+/** Whether the first screen is on show. Work that it does not need waits for this. */
+export const useIsLaunched = () => useLaunch((state) => state.isLaunched);
+
+export function finishLaunch() {
+  const finish = () => setTimeout(() => useLaunch.setState({ isLaunched: true }));
+  // Nothing is drawn out of sight, so there is no frame to wait for.
+  if (AppState.currentState === "background") finish();
+  else requestAnimationFrame(finish);
+}
