@@ -1,18 +1,16 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { lazy, useMemo } from "react";
+import { useMemo } from "react";
+import ArticleScreen from "../../features/news/screens/ArticleScreen";
+import FeedsScreen from "../../features/news/screens/FeedsScreen";
+import SetupScreen from "../../features/setup/screens/SetupScreen";
 import { useSettings } from "../../shared/stores/settingsStore";
 import { useTheme } from "../../shared/styles/ThemeProvider";
-import { awaitScreen, deferredScreen } from "./deferred";
 import { navigationRef } from "./navigationRef";
 import { NO_HEADER } from "./noHeader";
 import Tabs from "./Tabs";
 
 const Stack = createNativeStackNavigator();
-const Setup = deferredScreen("Setup");
-const Article = deferredScreen("Article");
-// On its own, since it brings the animation libraries.
-const Feeds = lazy(() => import("../../features/news/screens/FeedsScreen"));
 
 export default function RootStack() {
   const onboarded = useSettings((settings) => settings.onboarded);
@@ -23,15 +21,15 @@ export default function RootStack() {
   );
   return (
     <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={NO_HEADER} screenLayout={awaitScreen}>
+      <Stack.Navigator screenOptions={NO_HEADER}>
         {onboarded ? (
           <>
             <Stack.Screen name="Tabs" component={Tabs} />
-            <Stack.Screen name="Feeds" component={Feeds} />
-            <Stack.Screen name="Article" component={Article} />
+            <Stack.Screen name="Feeds" getComponent={() => FeedsScreen} />
+            <Stack.Screen name="Article" getComponent={() => ArticleScreen} />
           </>
         ) : (
-          <Stack.Screen name="Setup" component={Setup} />
+          <Stack.Screen name="Setup" getComponent={() => SetupScreen} />
         )}
       </Stack.Navigator>
     </NavigationContainer>

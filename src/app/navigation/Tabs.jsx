@@ -1,5 +1,4 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { awaitScreen } from "./deferred";
 import { NO_HEADER } from "./noHeader";
 import TabBar from "./TabBar";
 import { TABS } from "./tabTable";
@@ -8,13 +7,9 @@ const Tab = createBottomTabNavigator();
 
 export default function Tabs() {
   return (
-    <Tab.Navigator
-      tabBar={(props) => <TabBar {...props} />}
-      screenOptions={NO_HEADER}
-      screenLayout={awaitScreen}
-    >
-      {TABS.map(({ name, component }) => (
-        <Tab.Screen key={name} name={name} component={component} />
+    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={NO_HEADER}>
+      {TABS.map(({ name, getScreen }) => (
+        <Tab.Screen key={name} name={name} getComponent={getScreen} />
       ))}
     </Tab.Navigator>
   );

@@ -1,11 +1,12 @@
 import { memo } from "react";
 import Svg, { Path } from "react-native-svg";
 import { useTheme } from "../styles/ThemeProvider";
+import AfterLaunch from "./AfterLaunch";
 import { ICON_PATHS } from "./iconPaths";
 
 const STROKE = { strokeWidth: 1.8, strokeLinecap: "round", strokeLinejoin: "round" };
 
-function Icon({ name, size = 24, tone = "ink", colour, filled = false }) {
+function Drawing({ name, size, tone = "ink", colour, filled = false }) {
   const { palette } = useTheme();
   const ink = colour ?? palette[tone];
   const [shape, detail] = [ICON_PATHS[name]].flat();
@@ -16,5 +17,11 @@ function Icon({ name, size = 24, tone = "ink", colour, filled = false }) {
     </Svg>
   );
 }
+
+const Icon = ({ size = 24, ...rest }) => (
+  <AfterLaunch width={size} height={size}>
+    <Drawing size={size} {...rest} />
+  </AfterLaunch>
+);
 
 export default memo(Icon);

@@ -1,12 +1,7 @@
-import { Suspense, useState } from "react";
+import { useState } from "react";
 
-/** `[sheet, open]` for a lazily imported sheet: place the first, call the second. */
-export function useSheet(LazySheet, props) {
+/** `[sheet, open]`: place the first, call the second. */
+export function useSheet(Sheet, props) {
   const [isOpen, setOpen] = useState(false);
-  const sheet = isOpen && (
-    <Suspense>
-      <LazySheet {...props} onClose={() => setOpen(false)} />
-    </Suspense>
-  );
-  return [sheet, () => setOpen(true)];
+  return [isOpen && <Sheet {...props} onClose={() => setOpen(false)} />, () => setOpen(true)];
 }

@@ -1,11 +1,12 @@
 import { View } from "react-native";
 import AfterLaunch from "../../../shared/components/AfterLaunch";
 import Sentence from "../../../shared/components/Sentence";
+import { useSheet } from "../../../shared/components/useSheet";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import { useTheme } from "../../../shared/styles/ThemeProvider";
 import ConditionIcon from "../../weather/components/ConditionIcon";
 import NoWeather from "../../weather/components/NoWeather";
-import { usePlaceSheet } from "../../weather/components/usePlaceSheet";
+import PlaceSheet from "../../weather/components/PlaceSheet";
 import WeatherMark from "../../weather/components/WeatherMark";
 import { describeWeather } from "../../weather/lib/describeWeather";
 import Block from "./Block";
@@ -15,7 +16,7 @@ const ICON = 48;
 export default function WeatherBlock({ weather, reading }) {
   const locale = useLocale();
   const { palette } = useTheme();
-  const [placeSheet, chooseCity] = usePlaceSheet();
+  const [placeSheet, chooseCity] = useSheet(PlaceSheet);
   return (
     <>
       <Block

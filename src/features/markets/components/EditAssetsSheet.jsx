@@ -1,12 +1,11 @@
 import { selectionAsync } from "expo-haptics";
 import { Pressable, View } from "react-native";
-import DraggableFlatList from "react-native-draggable-flatlist";
 import { MAX_TRACKED_ASSETS } from "../../../../contract/limits";
 import Copy from "../../../shared/components/Copy";
 import Icon from "../../../shared/components/Icon";
 import IconButton from "../../../shared/components/IconButton";
 import Section from "../../../shared/components/Section";
-import Sheet from "../../../shared/components/Sheet";
+import { DraggableList, Sheet } from "../../../shared/components/gestures";
 import Touch from "../../../shared/components/Touch";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import { useConfigQuery } from "../../../shared/queries/configQuery";
@@ -92,7 +91,7 @@ export default function EditAssetsSheet({ assets, onClose }) {
   const { t } = useLocale();
   return (
     <Sheet title={t("markets.edit")} onClose={onClose} scrolls={false}>
-      <DraggableFlatList
+      <DraggableList
         data={assets}
         keyExtractor={(asset) => asset.symbol}
         containerStyle={{ flex: 1 }}

@@ -1,5 +1,4 @@
 import { useIsFocused } from "@react-navigation/native";
-import { lazy } from "react";
 import { View } from "react-native";
 import Awaiting from "../../../shared/components/Awaiting";
 import Copy from "../../../shared/components/Copy";
@@ -17,9 +16,8 @@ import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import AssetName from "../components/AssetName";
 import Change from "../components/Change";
 import { withQuotes } from "../lib/movers";
+import EditAssetsSheet from "../components/EditAssetsSheet";
 import { useMarkets } from "../queries/useMarkets";
-
-const EditAssetsSheet = lazy(() => import("../components/EditAssetsSheet"));
 
 function AssetRow({ asset }) {
   const { t, price } = useLocale();

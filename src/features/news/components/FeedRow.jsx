@@ -1,8 +1,8 @@
 import { useRef, useState } from "react";
 import { View } from "react-native";
-import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 import Copy from "../../../shared/components/Copy";
 import Field from "../../../shared/components/Field";
+import { Swipeable } from "../../../shared/components/gestures";
 import Icon from "../../../shared/components/Icon";
 import IconButton from "../../../shared/components/IconButton";
 import SwitchRow from "../../../shared/components/SwitchRow";
@@ -57,7 +57,7 @@ export default function FeedRow({ feed }) {
       onSwipeableClose={() => (isSwiping.current = false)}
       onSwipeableOpen={remove}
     >
-      <View testID="feed" className="border-b border-line bg-page pt-1">
+      <View testID="feed" className="border-b border-line bg-page py-1">
         <SwitchRow
           label={feed.title}
           value={feed.active}

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { MAX_CUSTOM_FEEDS } from "../../../../contract/limits";
+import { GestureRoot } from "../../../shared/components/gestures";
 import Header from "../../../shared/components/Header";
 import IconButton from "../../../shared/components/IconButton";
 import Notice from "../../../shared/components/Notice";
@@ -18,7 +18,7 @@ export default function FeedsScreen() {
   const navigation = useNavigation();
   const { feeds } = useFeeds();
   return (
-    <GestureHandlerRootView style={{ flex: 1 }}>
+    <GestureRoot style={{ flex: 1 }}>
       <Screen alone>
         <Header
           title={t("news.category.custom")}
@@ -38,6 +38,6 @@ export default function FeedsScreen() {
           </Section>
         </ScrollBody>
       </Screen>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

@@ -1,4 +1,3 @@
-import { lazy } from "react";
 import { View } from "react-native";
 import Copy from "../../../shared/components/Copy";
 import Icon from "../../../shared/components/Icon";
@@ -7,8 +6,7 @@ import Touch from "../../../shared/components/Touch";
 import { useSheet } from "../../../shared/components/useSheet";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import { outfitHeadline, outfitLines } from "../lib/describeOutfit";
-
-const WhySheet = lazy(() => import("./WhySheet"));
+import WhySheet from "./WhySheet";
 
 export default function Advice({ advice, mark, testID }) {
   const locale = useLocale();

@@ -2,7 +2,7 @@ import { View } from "react-native";
 import Copy from "../../../shared/components/Copy";
 import Icon from "../../../shared/components/Icon";
 import Section from "../../../shared/components/Section";
-import Sheet from "../../../shared/components/Sheet";
+import { Sheet } from "../../../shared/components/gestures";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import { explainOutfit } from "../lib/explainOutfit";
 import OutfitSettings from "./OutfitSettings";

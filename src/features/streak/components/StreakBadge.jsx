@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
+import AfterLaunch from "../../../shared/components/AfterLaunch";
 import Copy from "../../../shared/components/Copy";
 import Touch from "../../../shared/components/Touch";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
@@ -22,7 +23,9 @@ export default function StreakBadge(props) {
   return (
     <Touch aria-label={t("streak.badge", { count })} className="mr-2.5 justify-center" {...props}>
       <View className="flex-row items-center gap-1 rounded-chip bg-soft py-1.5 pl-2 pr-3">
-        <Flame />
+        <AfterLaunch width={20} height={20}>
+          <Flame />
+        </AfterLaunch>
         <Copy variant="label">{count}</Copy>
       </View>
     </Touch>

@@ -1,4 +1,4 @@
-import Sheet from "../../../shared/components/Sheet";
+import { Sheet } from "../../../shared/components/gestures";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import PlacePicker from "./PlacePicker";
 

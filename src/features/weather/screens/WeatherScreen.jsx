@@ -7,6 +7,7 @@ import Screen from "../../../shared/components/Screen";
 import ScrollBody from "../../../shared/components/ScrollBody";
 import Section from "../../../shared/components/Section";
 import { useRefresh } from "../../../shared/components/useRefresh";
+import { useSheet } from "../../../shared/components/useSheet";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import { useNow } from "../../../shared/stores/clockStore";
 import Credit from "../components/Credit";
@@ -15,7 +16,7 @@ import DailyForecast from "../components/DailyForecast";
 import DetailCards from "../components/DetailCards";
 import HourlyChart from "../components/HourlyChart";
 import NoWeather from "../components/NoWeather";
-import { usePlaceSheet } from "../components/usePlaceSheet";
+import PlaceSheet from "../components/PlaceSheet";
 import { readWeather } from "../lib/readWeather";
 import { useWeather } from "../queries/useWeather";
 
@@ -51,7 +52,7 @@ export default function WeatherScreen() {
   const { snapshot } = weather;
   const reading = useMemo(() => snapshot && readWeather(snapshot, now), [snapshot, now]);
   const refresh = useRefresh([weather]);
-  const [placeSheet, chooseCity] = usePlaceSheet();
+  const [placeSheet, chooseCity] = useSheet(PlaceSheet);
 
   return (
     <Screen>

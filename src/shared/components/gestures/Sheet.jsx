@@ -2,10 +2,10 @@ import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from "@gorhom
 import { Modal, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useLocale } from "../i18n/LocaleProvider";
-import { ThemeSurface } from "../styles/ThemeProvider";
-import Header from "./Header";
-import IconButton from "./IconButton";
+import { useLocale } from "../../i18n/LocaleProvider";
+import { ThemeSurface } from "../../styles/ThemeProvider";
+import Header from "../Header";
+import IconButton from "../IconButton";
 
 const SNAP_POINTS = ["88%"];
 
@@ -30,7 +30,7 @@ const Background = ({ style }) => (
 
 const Handle = () => <View className="mb-1 mt-3 h-1.5 w-28 self-center rounded-full bg-line" />;
 
-/** Open while mounted. Import a file that uses it lazily: it brings the animation libraries. */
+/** Open while mounted. */
 export default function Sheet({ title, onClose, scrolls = true, children }) {
   const { t } = useLocale();
   const { top, bottom } = useSafeAreaInsets();
