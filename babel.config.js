@@ -1,7 +1,8 @@
 const { join, sep } = require("node:path");
 
 const OWN_FOLDERS = ["src", "contract"].map((folder) => join(__dirname, folder, sep));
-const isOwn = (file) => OWN_FOLDERS.some((folder) => file?.startsWith(folder));
+const isOwn = (file) =>
+  OWN_FOLDERS.some((folder) => file?.startsWith(folder)) && !/\.test\.jsx?$/.test(file);
 
 const expo = (options) => ["babel-preset-expo", { jsxImportSource: "nativewind", ...options }];
 

@@ -17,6 +17,12 @@
       }
       #root {
         display: flex;
+        /* Or a change of the page's `lang` lays out every word a second time. */
+        -webkit-locale: auto;
+      }
+      /* A tab that is not in front would still be laid out, painted and reached by the keyboard. */
+      [aria-hidden="true"] [role="main"] {
+        content-visibility: hidden;
       }
     </style>
   </head>

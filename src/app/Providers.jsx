@@ -5,6 +5,7 @@ import Toast from "../shared/components/Toast";
 import LocaleProvider from "../shared/i18n/LocaleProvider";
 import { removeCached } from "../shared/lib/cacheStorage";
 import { queryClient } from "../shared/lib/queryClient";
+import { ClockProvider } from "../shared/stores/clockStore";
 import { useIsLaunched } from "../shared/stores/launchStore";
 import ThemeProvider from "../shared/styles/ThemeProvider";
 import Upkeep from "./Upkeep";
@@ -29,7 +30,7 @@ export default function Providers({ children }) {
         <LocaleProvider>
           <ThemeProvider>
             <CrashGuard beforeRetry={forgetFetchedData}>
-              {children}
+              <ClockProvider>{children}</ClockProvider>
               <LaunchedUpkeep />
             </CrashGuard>
             <Toast />

@@ -27,6 +27,10 @@ export const restoreQueries = (queries) =>
 
 const isRestored = (query) => restored.has(hashKey(query.queryKey));
 
+/** Dozens of requests started in one go would hold up a tap or a scroll. */
+const inOwnTask = (queryFn) => (context) =>
+  new Promise((resolve) => setTimeout(resolve)).then(() => queryFn(context));
+
 /** `useQueries` that looks on the device first, and polls only while `active`. */
 export function useSavedQueries(queries, { active = true, combine } = {}) {
   const [, rerender] = useReducer((count) => count + 1, 0);
@@ -38,6 +42,7 @@ export function useSavedQueries(queries, { active = true, combine } = {}) {
   return useQueries({
     queries: queries.map((query) => ({
       ...query,
+      queryFn: inOwnTask(query.queryFn),
       enabled: active && !waiting.includes(query),
       refetchInterval: query.staleTime,
     })),

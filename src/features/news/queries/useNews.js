@@ -18,7 +18,7 @@ function useStable(value) {
 }
 
 /** The feeds of `categories`, or the reader's own for "custom". `describe` takes the articles shown. */
-export function useNews(categories) {
+export function useNews(categories, { active } = {}) {
   const { config, isSettled } = useConfigQuery();
   const { language } = useLocale();
   const isCustom = categories === "custom";
@@ -30,7 +30,7 @@ export function useNews(categories) {
     return awaitsConfig ? [] : categorySources(config, categories, language);
   }, [isCustom, ownFeeds, awaitsConfig, config, categories, language]);
 
-  const results = useSavedQueries(sources.map(feedQuery));
+  const results = useSavedQueries(sources.map(feedQuery), { active });
   const feeds = useStable(
     answeredFeeds(
       sources,

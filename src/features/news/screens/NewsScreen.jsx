@@ -1,5 +1,5 @@
-import { useNavigation } from "@react-navigation/native";
-import { useDeferredValue, useMemo, useState } from "react";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { memo, useDeferredValue, useMemo, useState } from "react";
 import { FlatList, ScrollView, View } from "react-native";
 import Chips from "../../../shared/components/Chips";
 import DataMark from "../../../shared/components/DataMark";
@@ -20,17 +20,11 @@ import { useNews } from "../queries/useNews";
 
 const LIST_PADDING = { paddingHorizontal: 20, paddingBottom: 24 };
 
-export default function NewsScreen({ AdSlot }) {
+const News = memo(function News({ AdSlot, chips, category, news, pick }) {
   const { t } = useLocale();
   const now = useNow();
   const navigation = useNavigation();
   const { adEveryN } = useConfigQuery().config;
-  const chips = [...useSettings((settings) => settings.favouriteCategories), "custom"];
-  const [picked, pick] = useState(null);
-  const chosen = chips.includes(picked) ? picked : chips[0];
-  const category = useDeferredValue(chosen);
-
-  const news = useNews(useMemo(() => (category === "custom" ? category : [category]), [category]));
   const articles = useMemo(() => mergeArticles(news.feeds, now), [news.feeds, now]);
   const source = news.describe(articles);
   const refresh = useRefresh([source]);
@@ -68,7 +62,7 @@ export default function NewsScreen({ AdSlot }) {
             <Chips
               label={t("news.categories")}
               options={chips.map((value) => ({ value, label: t(`news.category.${value}`) }))}
-              chosen={chosen}
+              chosen={category}
               onPress={pick}
               wrap={false}
             />
@@ -91,4 +85,14 @@ export default function NewsScreen({ AdSlot }) {
       />
     </Screen>
   );
+});
+
+export default function NewsScreen({ AdSlot }) {
+  const chips = [...useSettings((settings) => settings.favouriteCategories), "custom"];
+  const [picked, pick] = useState(null);
+  const category = chips.includes(picked) ? picked : chips[0];
+  const categories = useMemo(() => (category === "custom" ? category : [category]), [category]);
+  const news = useNews(categories, { active: useIsFocused() });
+  // Deferred, so that an answer that arrives never blocks a tap or a scroll.
+  return <News {...useDeferredValue({ chips, category, news })} AdSlot={AdSlot} pick={pick} />;
 }

@@ -1,4 +1,5 @@
 import { Platform, View } from "react-native";
+import { useShallow } from "zustand/react/shallow";
 import { DAY } from "../../../../contract/limits";
 import Button from "../../../shared/components/Button";
 import Copy from "../../../shared/components/Copy";
@@ -26,7 +27,7 @@ const isWeb = Platform.OS === "web";
 function useNextDue() {
   const { t, date, time } = useLocale();
   const now = useNow();
-  const next = useStatus(({ upcoming }) => upcoming.find(({ at }) => at > now));
+  const next = useStatus(useShallow(({ upcoming }) => upcoming.find(({ at }) => at > now)));
   if (!next) return null;
   const daysAhead = (startOfDay(next.wall) - startOfDay(next.wall - (next.at - now))) / DAY;
   const day = ["today", "tomorrow"][daysAhead] ?? "later";

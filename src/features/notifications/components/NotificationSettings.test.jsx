@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { Linking, Platform } from "react-native";
 import LocaleProvider from "../../../shared/i18n/LocaleProvider";
-import { tickClock } from "../../../shared/stores/clockStore";
+import { ClockProvider, tickClock } from "../../../shared/stores/clockStore";
 import { changeSettings, useSettings } from "../../../shared/stores/settingsStore";
 import ThemeProvider from "../../../shared/styles/ThemeProvider";
 import { loadSavedBriefing } from "../../briefing/lib/savedBriefing";
@@ -24,7 +24,9 @@ async function show(settings) {
   render(
     <LocaleProvider>
       <ThemeProvider>
-        <NotificationSettings />
+        <ClockProvider>
+          <NotificationSettings />
+        </ClockProvider>
       </ThemeProvider>
     </LocaleProvider>,
   );

@@ -1,4 +1,4 @@
-import { useEffect, useReducer } from "react";
+import { startTransition, useEffect, useReducer } from "react";
 import { Image, View } from "react-native";
 import Copy from "../../../shared/components/Copy";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
@@ -12,7 +12,7 @@ export default function Preview() {
   const locale = useLocale();
   const { t } = locale;
   const [, rerender] = useReducer((count) => count + 1, 0);
-  useEffect(() => watchInputs(rerender), []);
+  useEffect(() => watchInputs(() => startTransition(rerender)), []);
   const { title, body } = textAt(useNow(), locale);
 
   return (

@@ -1,10 +1,18 @@
+import { createContext, use, useDeferredValue } from "react";
 import { create } from "zustand";
 import { MINUTE } from "../../../contract/limits";
 
 const useClock = create(() => ({ now: Date.now() }));
+const NowContext = createContext(null);
 
 /** The time, renewed each minute and on return to the app, so that no screen shows yesterday. */
-export const useNow = () => useClock((state) => state.now);
+export const useNow = () => use(NowContext);
+
+export function ClockProvider({ children }) {
+  // Deferred, since a tick redraws most screens.
+  const now = useDeferredValue(useClock((state) => state.now));
+  return <NowContext value={now}>{children}</NowContext>;
+}
 
 export const tickClock = () => useClock.setState({ now: Date.now() });
 
