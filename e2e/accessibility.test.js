@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import axe from "axe-core";
 import { openApp } from "./harness.js";
-import { changeableDay, OWN_FEEDS, tourApp, tourSetup } from "./tour.js";
+import { changeableDay, OWN_FEEDS, sheetAtRest, tourApp, tourSetup } from "./tour.js";
 
 /** Runs in the page: controls under 44 points, and text that is cut off or leaves the screen. */
 function layoutFaults() {
@@ -111,4 +111,27 @@ test("a sheet slides in, unless motion is reduced", async (t) => {
     return page.evaluate(() => window.tops.size);
   };
   assert.ok((await placesSeen("reduce")) < (await placesSeen("no-preference")));
+});
+
+test("a sheet rests at its snap point, and the keyboard stays inside it", async (t) => {
+  const { page } = await openApp(t);
+  await page.getByTestId("briefing-outfit").click();
+  await sheetAtRest(page);
+  const { y } = await page.getByRole("dialog").getByRole("heading").first().boundingBox();
+  assert.ok(y > 0.12 * page.viewportSize().height, `the title is at ${y}`);
+  for (let presses = 0; presses < 16; presses++) {
+    await page.keyboard.press("Tab");
+    assert.equal(await page.locator("[role=dialog]:focus-within").count(), 1);
+  }
+});
+
+test("the keyboard never enters a tab that is not in front", async (t) => {
+  const { page, openTab } = await openApp(t);
+  await page.getByTestId("briefing-outfit").waitFor();
+  await openTab("markets");
+  await page.getByTestId("asset").first().waitFor();
+  for (let presses = 0; presses < 15; presses++) {
+    await page.keyboard.press("Tab");
+    assert.equal(await page.locator("[aria-hidden=true] :focus").count(), 0);
+  }
 });

@@ -20,7 +20,8 @@ jest.mock("../src/features/notifications/lib/notifier", () => ({
 const settle = () => act(() => jest.advanceTimersByTimeAsync(1000));
 const button = (name) => screen.getByRole("button", { name });
 async function press(element) {
-  fireEvent.press(element);
+  // Awaited, since a sheet suspends while its code loads.
+  await act(async () => fireEvent.press(element));
   await settle();
 }
 async function type(label, text) {

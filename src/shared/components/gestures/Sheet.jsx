@@ -44,6 +44,8 @@ export default function Sheet({ title, onClose, scrolls = true, children }) {
     >
       <GestureHandlerRootView style={{ flex: 1 }}>
         <ThemeSurface>
+          {/* Takes the first focus, for which a browser would scroll to the sheet still off screen. */}
+          <View tabIndex={-1} />
           <BottomSheet
             snapPoints={SNAP_POINTS}
             topInset={top}
