@@ -4,6 +4,11 @@ const STEPS = [0, 0.5, 1, 1.5, 2, 2.5, 3, 4, 5, 6, 7, 8, 10, 11, 12, 14, 16, 20,
 // Text is in rem and space in px, so that large text grows without the margins growing too.
 const type = (size, leading) => [`${size / 16}rem`, `${leading / 16}rem`];
 
+// Room for text, which grows with it. On phones a rem is fixed, and the system scales the text.
+const SCALED = [16, 21, 23, 27, 34, 72, 80, 96, 112, 128, 160, 192];
+const scaled = (size) =>
+  process.env.NATIVEWIND_OS === "web" ? `${size / 16}rem` : `fontScale(${size})`;
+
 module.exports = {
   content: ["./src/**/*.{js,jsx}"],
   presets: [require("nativewind/preset")],
@@ -30,6 +35,7 @@ module.exports = {
     },
     spacing: {
       ...Object.fromEntries(STEPS.map((step) => [step, `${step * 4}px`])),
+      ...Object.fromEntries(SCALED.map((size) => [`scaled-${size}`, scaled(size)])),
       margin: "20px",
       gutter: "16px",
     },

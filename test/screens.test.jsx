@@ -1,6 +1,6 @@
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { act, fireEvent, render, screen, within } from "@testing-library/react-native";
-import { Platform, RefreshControl } from "react-native";
+import { PixelRatio, Platform, RefreshControl } from "react-native";
 import App from "../src/app/App";
 import { notifier } from "../src/features/notifications/lib/notifier";
 import { useSettings } from "../src/shared/stores/settingsStore";
@@ -116,6 +116,24 @@ test("the Weather tab speaks its chart and opens the city search", async () => {
   expect(screen.getByLabelText(/^Tomorrow, overcast, from 3° to 9°/)).toBeOnTheScreen();
   await press(button(/Choose city/));
   expect(screen.getByLabelText("City")).toBeOnTheScreen();
+});
+
+test("the room for a figure grows with the system's text size", async () => {
+  const fontScale = jest.spyOn(PixelRatio, "getFontScale").mockReturnValue(1.5);
+  await launch();
+  await openTab("weather");
+  const [low] = within(screen.getByTestId("weather-days")).getAllByText("3°");
+  expect(low).toHaveStyle({ width: 51 });
+  expect(
+    screen
+      .getByLabelText(/^Today, /)
+      .children.at(-1)
+      .findByType("View"),
+  ).toHaveStyle({ flexBasis: 168 });
+  expect(within(screen.getByTestId("weather-hours")).getAllByRole("img")[0]).toHaveStyle({
+    width: 31.5,
+  });
+  fontScale.mockRestore();
 });
 
 test("the Markets tab lists prices and edits the list", async () => {

@@ -4,7 +4,7 @@ import Copy from "./Copy";
 export default function Header({ above, title, leading, children }) {
   return (
     <View className="min-h-16 flex-row flex-wrap items-center justify-between py-2 pl-margin pr-2.5">
-      <View className="shrink grow basis-[10rem] flex-row items-center">
+      <View className="shrink grow basis-scaled-160 flex-row items-center">
         {leading && <View className="-ml-3">{leading}</View>}
         <View className="shrink">
           {above ? (

@@ -16,6 +16,7 @@ export default function SettingChips({ setting, values }) {
         label={label}
         options={values.map((value) => ({ value, label: t(`choices.${setting}.${value}`) }))}
         chosen={chosen}
+        layout="filling"
         onPress={(value) => changeSettings({ [setting]: value })}
       />
     </View>

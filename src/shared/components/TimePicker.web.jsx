@@ -12,7 +12,7 @@ export default function TimePicker({ label, value, onChange }) {
       onChange={({ target }) => target.value && onChange(target.value)}
       onBlur={({ target }) => (target.value = value)}
       style={{ colorScheme: scheme }}
-      className="min-h-11 max-w-full rounded-thumb bg-fill px-3 font-heavy text-body text-ink"
+      className="box-border min-h-11 max-w-full rounded-thumb border-0 bg-fill px-3 font-heavy text-body text-ink"
     />
   );
 }

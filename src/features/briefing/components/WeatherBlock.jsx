@@ -36,7 +36,7 @@ export default function WeatherBlock({ weather, reading }) {
                 palette={palette}
               />
             </AfterLaunch>
-            <Sentence className="shrink grow basis-[12rem]">
+            <Sentence className="shrink grow basis-scaled-192">
               {describeWeather(reading, locale)}
             </Sentence>
           </View>

@@ -21,7 +21,7 @@ function TrackedRow({ asset, assets, drag, isDragged }) {
     <View
       className={`min-h-14 flex-row flex-wrap items-center justify-end px-2 ${isDragged ? "bg-fill" : "bg-page"}`}
     >
-      <View className="shrink grow basis-[8rem] flex-row items-center">
+      <View className="shrink grow basis-scaled-128 flex-row items-center">
         {/* The arrows do the same for those who cannot drag. */}
         <Pressable
           testID={`drag-${asset.symbol}`}

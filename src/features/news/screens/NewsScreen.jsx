@@ -64,7 +64,7 @@ const News = memo(function News({ AdSlot, chips, category, news, pick }) {
               options={chips.map((value) => ({ value, label: t(`news.category.${value}`) }))}
               chosen={category}
               onPress={pick}
-              wrap={false}
+              layout="line"
             />
           </View>
         </ScrollView>

@@ -14,7 +14,7 @@ import { showToast } from "../../../shared/stores/toastStore";
 import { WEEKEND } from "../lib/slots";
 
 const A_SUNDAY = Date.UTC(2026, 0, 4);
-// Seven thumb-sized chips do not fit one line, so the week breaks where it naturally does.
+// Where seven thumb-sized chips do not fit one line, the week breaks before the weekend.
 const DAY_ROWS = { week: WEEKDAYS.filter((day) => !WEEKEND.includes(day)), weekend: WEEKEND };
 
 function toggleDay(day) {
@@ -37,7 +37,7 @@ export default function ScheduleRows() {
         value={notifyTime}
         onChange={(time) => changeSettings({ notifyTime: time })}
       />
-      <View className="gap-2 py-2">
+      <View className="flex-row flex-wrap gap-1 py-2">
         {Object.entries(DAY_ROWS).map(([name, days]) => (
           <Chips
             key={name}
@@ -48,6 +48,7 @@ export default function ScheduleRows() {
               spoken: weekday(A_SUNDAY + day * DAY),
             }))}
             chosen={notifyDays}
+            layout="round"
             onPress={toggleDay}
           />
         ))}

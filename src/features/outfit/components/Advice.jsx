@@ -31,7 +31,7 @@ export default function Advice({ advice, mark, testID }) {
         <Copy variant="display">{outfitHeadline(advice, locale)}</Copy>
         {outfitLines(advice, locale).map(({ icon, text }) => (
           <View key={text} className="flex-row gap-2">
-            <View className="h-[1.4375rem] justify-center">
+            <View className="h-scaled-23 justify-center">
               <Icon name={icon} size={18} tone="muted" />
             </View>
             <Sentence className="shrink">{text}</Sentence>

@@ -15,9 +15,9 @@ export default function StreakDetails() {
   const { config } = useConfigQuery();
   return (
     <View className="gap-1">
-      <View className="flex-row flex-wrap gap-3">
+      <View className="flex-row flex-wrap gap-3 pb-2">
         {["current", "best"].map((which) => (
-          <Card key={which} accessible className="grow basis-[8rem]">
+          <Card key={which} accessible className="grow basis-scaled-128">
             <Copy variant="small" tone="muted">
               {t(`streak.${which}`)}
             </Copy>

@@ -38,7 +38,7 @@ function Swatch({ themeId, reward, isLocked }) {
       role="radio"
       aria-checked={isChosen}
       onPress={choose}
-      className={`items-center gap-1 px-0.5 py-2 ${reward ? "w-1/3 min-w-[5.75rem]" : "w-1/5 min-w-[4.25rem]"}`}
+      className="w-1/4 min-w-scaled-80 items-center gap-1 px-0.5 py-2"
     >
       <LinearGradient
         colors={[palette.accent, palette.glow]}
@@ -68,22 +68,18 @@ export default function ThemeGrid() {
   const rewards = rewardsOf(useConfigQuery().config);
   const baseThemes = THEME_IDS.filter((id) => !rewards.some(({ themeId }) => themeId === id));
   return (
-    <View role="radiogroup" aria-label={t("settings.theme")}>
-      <View className="flex-row flex-wrap">
-        {baseThemes.map((themeId) => (
-          <Swatch key={themeId} themeId={themeId} />
-        ))}
-      </View>
-      <View className="flex-row flex-wrap">
-        {rewards.map((reward) => (
-          <Swatch
-            key={reward.themeId}
-            themeId={reward.themeId}
-            reward={reward}
-            isLocked={!isUnlocked(reward.themeId, unlocked)}
-          />
-        ))}
-      </View>
+    <View role="radiogroup" aria-label={t("settings.theme")} className="flex-row flex-wrap">
+      {baseThemes.map((themeId) => (
+        <Swatch key={themeId} themeId={themeId} />
+      ))}
+      {rewards.map((reward) => (
+        <Swatch
+          key={reward.themeId}
+          themeId={reward.themeId}
+          reward={reward}
+          isLocked={!isUnlocked(reward.themeId, unlocked)}
+        />
+      ))}
     </View>
   );
 }

@@ -32,7 +32,7 @@ function DayRow({ day, low, high }) {
       aria-label={spoken.filter(Boolean).join(", ")}
       className="flex-row flex-wrap items-center gap-x-1"
     >
-      <View className="w-[6rem]">
+      <View className="w-scaled-96">
         <Copy variant="label">{name}</Copy>
         <View className="flex-row items-center gap-1">
           <Icon name={form === "snow" ? "snow" : "drop"} size={13} tone={tone} />
@@ -47,8 +47,8 @@ function DayRow({ day, low, high }) {
         size={28}
         palette={palette}
       />
-      <View className="grow basis-[7rem] flex-row items-center gap-1.5">
-        <Copy variant="small" tone="muted" className="w-[2.125rem] text-right">
+      <View className="grow basis-scaled-112 flex-row items-center gap-1.5">
+        <Copy variant="small" tone="muted" className="w-scaled-34 text-right">
           {temp(day.minC)}
         </Copy>
         <View className="h-1.5 flex-1 rounded-full bg-fill">
@@ -57,7 +57,7 @@ function DayRow({ day, low, high }) {
             style={{ left: share(day.minC - low), width: share(day.maxC - day.minC) }}
           />
         </View>
-        <Copy variant="label" className="w-[2.125rem] text-right">
+        <Copy variant="label" className="w-scaled-34 text-right">
           {temp(day.maxC)}
         </Copy>
       </View>

@@ -22,7 +22,11 @@ export default function DetailCards({ reading: { current, today } }) {
   return (
     <View className="flex-row flex-wrap gap-3">
       {details.map(([name, icon, value]) => (
-        <Card key={name} accessible className="min-w-[45%] grow basis-[8rem] justify-between gap-2">
+        <Card
+          key={name}
+          accessible
+          className="min-w-[45%] grow basis-scaled-128 justify-between gap-2"
+        >
           <View className="flex-row justify-between gap-1">
             <Copy variant="small" tone="muted" className="shrink">
               {t(`weather.detail.${name}`)}

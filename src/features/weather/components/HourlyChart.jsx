@@ -42,14 +42,14 @@ function Plot({ hours, peak, width }) {
   );
 }
 
-/** A label that may be wider than its column. */
-const Wide = (props) => (
-  <View className="h-[1rem] w-[4.5rem]">
-    <Copy variant="caption" className="text-center" {...props} />
+/** A label that may be wider than its column. One at the chart's edge starts there. */
+const Wide = ({ isAtEdge, ...rest }) => (
+  <View className={`h-scaled-16 w-scaled-72 ${isAtEdge ? "self-start" : ""}`}>
+    <Copy variant="caption" className={isAtEdge ? "" : "text-center"} {...rest} />
   </View>
 );
 
-function HourColumn({ hour, isPeak, showsTime, showsChance }) {
+function HourColumn({ hour, isFirst, isPeak, showsTime, showsChance, isWide, iconSize }) {
   const locale = useLocale();
   const { t, temp, percent, language } = locale;
   const { palette } = useTheme();
@@ -66,10 +66,17 @@ function HourColumn({ hour, isPeak, showsTime, showsChance }) {
       accessible
       role="img"
       aria-label={spoken.filter(Boolean).join(", ")}
-      className="w-[1.625rem] grow items-center gap-1"
+      className={`grow items-center gap-1 ${isWide ? "w-scaled-27" : "w-scaled-21"}`}
     >
-      <Wide tone="muted">{showsTime ? when : ""}</Wide>
-      <ConditionIcon code={hour.conditionCode} isDay={hour.isDay} size={24} palette={palette} />
+      <Wide tone="muted" isAtEdge={isFirst}>
+        {showsTime ? when : ""}
+      </Wide>
+      <ConditionIcon
+        code={hour.conditionCode}
+        isDay={hour.isDay}
+        size={iconSize}
+        palette={palette}
+      />
       <Wide tone={isPeak ? "accent" : "ink"}>{temp(hour.tempC)}</Wide>
       <View style={{ height: PLOT_HEIGHT }} />
       <View className="h-7 w-4 justify-end">
@@ -84,12 +91,15 @@ function HourColumn({ hour, isPeak, showsTime, showsChance }) {
 }
 
 export default function HourlyChart({ reading }) {
-  const { t } = useLocale();
+  const { t, temp } = useLocale();
   const [width, setWidth] = useState(0);
   const hours = reading.hours.slice(0, HOURS_SHOWN);
   const highest = (field) => hours.reduce((top, hour) => (hour[field] > top[field] ? hour : top));
   const peak = highest("tempC");
   const wettest = hours.indexOf(highest("rainChancePct"));
+  // Twelve of "16°" fit the narrowest phone; twelve of "−16°" scroll there.
+  const isWide = hours.some((hour) => temp(hour.tempC).length > 3);
+  const iconSize = width > 0 && width / hours.length < 25 ? 20 : 24;
   return (
     <View className="overflow-hidden rounded-card border border-line py-gutter">
       <ScrollView
@@ -109,13 +119,16 @@ export default function HourlyChart({ reading }) {
             <HourColumn
               key={hour.at}
               hour={hour}
+              isFirst={index === 0}
               isPeak={hour === peak}
+              isWide={isWide}
+              iconSize={iconSize}
               showsTime={index % LABEL_EVERY === 0}
               showsChance={(index - wettest) % LABEL_EVERY === 0}
             />
           ))}
           {/* Laid over the gap in each column, above the bar and its figure. */}
-          <View className="absolute bottom-[1rem] mb-[36px]">
+          <View className="absolute bottom-scaled-16 mb-[36px]">
             <Plot hours={hours} peak={peak} width={width} />
           </View>
         </View>
