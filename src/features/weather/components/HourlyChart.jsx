@@ -49,12 +49,14 @@ const Wide = ({ isAtEdge, ...rest }) => (
   </View>
 );
 
-function HourColumn({ hour, isFirst, isPeak, showsTime, showsChance, isWide, iconSize }) {
+function HourColumn({ hour, isFirst, isPeak, showsTime, showsChance, isWide, isNarrow }) {
   const locale = useLocale();
   const { t, temp, percent, language } = locale;
   const { palette } = useTheme();
   const when = hour.isNow ? t("weather.now") : locale.hour(hour.wall);
   const chance = hour.rainChancePct === null ? null : percent(hour.rainChancePct);
+  // The sign gives way before the figures run into each other.
+  const figure = isWide || isNarrow ? temp(hour.tempC).replace("°", "") : temp(hour.tempC);
   const spoken = [
     when,
     temp(hour.tempC),
@@ -74,10 +76,10 @@ function HourColumn({ hour, isFirst, isPeak, showsTime, showsChance, isWide, ico
       <ConditionIcon
         code={hour.conditionCode}
         isDay={hour.isDay}
-        size={iconSize}
+        size={isNarrow ? 20 : 24}
         palette={palette}
       />
-      <Wide tone={isPeak ? "accent" : "ink"}>{temp(hour.tempC)}</Wide>
+      <Wide tone={isPeak ? "accent" : "ink"}>{figure}</Wide>
       <View style={{ height: PLOT_HEIGHT }} />
       <View className="h-7 w-4 justify-end">
         <View
@@ -97,9 +99,9 @@ export default function HourlyChart({ reading }) {
   const highest = (field) => hours.reduce((top, hour) => (hour[field] > top[field] ? hour : top));
   const peak = highest("tempC");
   const wettest = hours.indexOf(highest("rainChancePct"));
-  // Twelve of "16°" fit the narrowest phone; twelve of "−16°" scroll there.
+  // Twelve of "16" fit the narrowest phone; twelve of "−16" scroll there.
   const isWide = hours.some((hour) => temp(hour.tempC).length > 3);
-  const iconSize = width > 0 && width / hours.length < 25 ? 20 : 24;
+  const isNarrow = width > 0 && width / hours.length < 25;
   return (
     <View className="overflow-hidden rounded-card border border-line py-gutter">
       <ScrollView
@@ -122,7 +124,7 @@ export default function HourlyChart({ reading }) {
               isFirst={index === 0}
               isPeak={hour === peak}
               isWide={isWide}
-              iconSize={iconSize}
+              isNarrow={isNarrow}
               showsTime={index % LABEL_EVERY === 0}
               showsChance={(index - wettest) % LABEL_EVERY === 0}
             />
