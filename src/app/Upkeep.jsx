@@ -16,6 +16,7 @@ import { keepOffline } from "./keepOffline";
 import { showBriefing } from "./navigation/navigationRef";
 
 function onOpen() {
+  tickClock();
   recordOpen(Date.now());
   recordVisit(Date.now());
   focusManager.setFocused(true);
@@ -33,7 +34,6 @@ function startUpkeep() {
   sweepCache();
   keepOffline();
   const stops = [
-    onForeground(tickClock),
     onForeground(onOpen),
     onBackground(onLeave),
     startClock(),
