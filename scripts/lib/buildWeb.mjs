@@ -9,9 +9,17 @@ const INPUTS = [
   ...["app", "babel", "metro", "tailwind"].map((tool) => `${tool}.config.js`),
 ];
 
+/** Puts the styles in the page itself: the script cannot start while a stylesheet is on its way. */
 function fillPage(output) {
-  const page = join(ROOT, output, "index.html");
-  writeFileSync(page, readFileSync(page, "utf8").replace("<!-- fonts -->", addFont(output)));
+  const read = (path) => readFileSync(join(ROOT, output, path), "utf8");
+  const page = read("index.html")
+    .replace("<!-- fonts -->", addFont(output))
+    .replace(/<link rel="preload" href="[^"]+" as="style">/, "")
+    .replace(
+      /<link rel="stylesheet" href="([^"]+)">/,
+      (link, path) => `<style>${read(path)}</style>`,
+    );
+  writeFileSync(join(ROOT, output, "index.html"), page);
 }
 
 /** Tells the service worker which files make up this build. */

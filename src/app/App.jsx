@@ -1,6 +1,6 @@
 import "../shared/styles/global.css";
 import { hide, preventAutoHideAsync } from "expo-splash-screen";
-import { useEffect, useState } from "react";
+import { useEffect, useLayoutEffect, useState } from "react";
 import { finishLaunch } from "../shared/stores/launchStore";
 import Providers from "./Providers";
 import RootStack from "./navigation/RootStack";
@@ -10,7 +10,8 @@ preventAutoHideAsync();
 
 export default function App() {
   const [isReady, setReady] = useState(false);
-  useEffect(() => {
+  // A layout effect starts the reads without waiting for an empty frame.
+  useLayoutEffect(() => {
     prepareApp().then(() => setReady(true));
   }, []);
   useEffect(() => {
