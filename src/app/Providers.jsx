@@ -22,6 +22,7 @@ async function forgetFetchedData() {
 }
 
 const LaunchedUpkeep = () => useIsLaunched() && <Upkeep />;
+const LaunchedToast = () => useIsLaunched() && <Toast />;
 
 export default function Providers({ children }) {
   return (
@@ -33,7 +34,7 @@ export default function Providers({ children }) {
               <ClockProvider>{children}</ClockProvider>
               <LaunchedUpkeep />
             </CrashGuard>
-            <Toast />
+            <LaunchedToast />
           </ThemeProvider>
         </LocaleProvider>
       </QueryClientProvider>

@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { useIsLaunched } from "../stores/launchStore";
 
-/** Holds a picture's place for the first frame, so that the words do not wait for its drawing. */
+/** Holds a place empty for the first frame, so that the briefing's words wait for nothing else. */
 export default function AfterLaunch({ width, height, children }) {
   return useIsLaunched() ? children : <View style={{ width, height }} />;
 }
