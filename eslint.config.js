@@ -41,7 +41,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ["*.js", "{server,scripts,bin,deploy,bench,e2e,plugins,test}/**/*.{js,mjs}"],
+    files: ["*.js", "{server,scripts,bin,deploy,bench,e2e,plugins,test}/**/*.{js,cjs,mjs}"],
     languageOptions: { globals: globals.node, ecmaVersion: "latest" },
     // The plugin's resolver does not read package "exports", which Node itself checks.
     rules: { "import/no-unresolved": "off" },

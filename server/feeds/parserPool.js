@@ -1,13 +1,16 @@
+import { fileURLToPath } from "node:url";
 import Piscina from "piscina";
 import { MINUTE } from "../../contract/limits.js";
 import { ApiError } from "../errors.js";
 import { timedOut } from "../sources/download.js";
 import { MAX_PARSER_HEAP_MB } from "./limits.js";
 
+export const WORKER_FILE = fileURLToPath(new URL("parseWorker.cjs", import.meta.url));
+
 /** Parses on other threads, where a huge feed delays no answer and a hostile one can be stopped. */
 export function createParserPool() {
   const pool = new Piscina({
-    filename: new URL("parseWorker.js", import.meta.url).href,
+    filename: WORKER_FILE,
     minThreads: 0,
     // With two, one large feed does not hold up the small ones.
     maxThreads: 2,

@@ -2,7 +2,7 @@ import { ApiError } from "../errors.js";
 import { parseFeed } from "./parseFeed.js";
 
 /** Returns refusals as data, since an error loses its class and code between threads. */
-export default function parseInWorker(task) {
+export function parseTask(task) {
   try {
     return { feed: parseFeed(task) };
   } catch (error) {
