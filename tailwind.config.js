@@ -2,12 +2,12 @@ const COLOURS = "page fill line ink muted faint accent soft onAccent up down".sp
 const STEPS = [0, 0.5, 1, 1.5, 2, 2.5, 3, 4, 5, 6, 7, 8, 10, 11, 12, 14, 16, 20, 24, 28, 32, 40];
 
 // Text is in rem and space in px, so that large text grows without the margins growing too.
-const type = (size, leading) => [`${size / 16}rem`, `${leading / 16}rem`];
+const rem = (px) => `${px / 16}rem`;
+const type = (size, leading) => [rem(size), rem(leading)];
 
 // Room for text, which grows with it. On phones a rem is fixed, and the system scales the text.
 const SCALED = [16, 21, 23, 27, 34, 72, 80, 96, 112, 128, 160, 192];
-const scaled = (size) =>
-  process.env.NATIVEWIND_OS === "web" ? `${size / 16}rem` : `fontScale(${size})`;
+const scaled = (size) => (process.env.NATIVEWIND_OS === "web" ? rem(size) : `fontScale(${size})`);
 
 module.exports = {
   content: ["./src/**/*.{js,jsx}"],

@@ -1,12 +1,12 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import AfterLaunch from "../shared/components/AfterLaunch";
 import CrashGuard from "../shared/components/CrashGuard";
 import Toast from "../shared/components/Toast";
 import LocaleProvider from "../shared/i18n/LocaleProvider";
 import { removeCached } from "../shared/lib/cacheStorage";
 import { queryClient } from "../shared/lib/queryClient";
 import { ClockProvider } from "../shared/stores/clockStore";
-import { useIsLaunched } from "../shared/stores/launchStore";
 import ThemeProvider from "../shared/styles/ThemeProvider";
 import Upkeep from "./Upkeep";
 
@@ -21,9 +21,6 @@ async function forgetFetchedData() {
   await removeCached();
 }
 
-const LaunchedUpkeep = () => useIsLaunched() && <Upkeep />;
-const LaunchedToast = () => useIsLaunched() && <Toast />;
-
 export default function Providers({ children }) {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics ?? NO_INSETS}>
@@ -32,9 +29,13 @@ export default function Providers({ children }) {
           <ThemeProvider>
             <CrashGuard beforeRetry={forgetFetchedData}>
               <ClockProvider>{children}</ClockProvider>
-              <LaunchedUpkeep />
+              <AfterLaunch>
+                <Upkeep />
+              </AfterLaunch>
             </CrashGuard>
-            <LaunchedToast />
+            <AfterLaunch>
+              <Toast />
+            </AfterLaunch>
           </ThemeProvider>
         </LocaleProvider>
       </QueryClientProvider>

@@ -7,7 +7,7 @@ import { recordVisit } from "../features/news/stores/visitStore";
 import { startNotifications } from "../features/notifications/lib/startNotifications";
 import { grantRewards, recordOpen, useStreak } from "../features/streak/stores/streakStore";
 import { followPosition } from "../features/weather/lib/locate";
-import { onBackground, onForeground, whenInFront } from "../shared/lib/appState";
+import { isInFront, onBackground, onForeground } from "../shared/lib/appState";
 import { watchConnectivity } from "../shared/lib/connectivity";
 import { useConfigQuery } from "../shared/queries/configQuery";
 import { startClock, tickClock } from "../shared/stores/clockStore";
@@ -30,7 +30,7 @@ function onLeave() {
 
 function startUpkeep() {
   // iOS mounts the app for a background run too, and that is not an open.
-  whenInFront(onOpen);
+  if (isInFront()) onOpen();
   sweepCache();
   keepOffline();
   const stops = [

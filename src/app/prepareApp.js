@@ -1,6 +1,6 @@
 import { loadSavedBriefing } from "../features/briefing/lib/savedBriefing";
 import { recordOpen, useStreak, useUnlocks } from "../features/streak/stores/streakStore";
-import { whenInFront } from "../shared/lib/appState";
+import { isInFront } from "../shared/lib/appState";
 import { tickClock } from "../shared/stores/clockStore";
 import { loadRecords } from "../shared/stores/createRecordStore";
 import { loadFonts } from "../shared/styles/fonts";
@@ -15,5 +15,5 @@ export async function prepareApp() {
   // A background run may have started this process hours ago.
   tickClock();
   // Before the first frame, which would otherwise show yesterday's streak.
-  whenInFront(() => recordOpen(Date.now()));
+  if (isInFront()) recordOpen(Date.now());
 }

@@ -17,6 +17,7 @@ export function createLocale({ language, tempUnit, uses24Hours, t = i18n.getFixe
   const imperial = tempUnit === "F";
   const format = (wall, pattern) => dayjs.utc(wall).locale(language).format(pattern);
   const number = (value, digits = 0) => formatNumber(value, language, digits);
+  const degrees = (celsius, digits) => number(imperial ? celsius * 1.8 + 32 : celsius, digits);
   const time = (wall) => format(wall, uses24Hours ? "HH:mm" : "h:mm\u00a0A");
   const date = (wall) => format(wall, t("formats.date"));
 
@@ -29,7 +30,8 @@ export function createLocale({ language, tempUnit, uses24Hours, t = i18n.getFixe
     date,
     hour: (wall) => (uses24Hours || wall % HOUR ? time(wall) : format(wall, "h\u00a0A")),
     weekday: (wall) => capitalise(format(wall, "dddd")),
-    temp: (celsius, digits) => `${number(imperial ? celsius * 1.8 + 32 : celsius, digits)}°`,
+    degrees,
+    temp: (celsius, digits) => `${degrees(celsius, digits)}°`,
     tempGap: (celsius) => `${number(imperial ? celsius * 1.8 : celsius)}°`,
     wind: (kph, digits) =>
       imperial

@@ -11,6 +11,4 @@ export const onForeground = (listener) => onState("active", listener);
 
 export const onBackground = (listener) => onState("background", listener);
 
-export function whenInFront(run) {
-  if (AppState.currentState !== "background") run();
-}
+export const isInFront = () => AppState.currentState !== "background";

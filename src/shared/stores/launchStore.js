@@ -1,5 +1,5 @@
-import { AppState } from "react-native";
 import { create } from "zustand";
+import { isInFront } from "../lib/appState";
 
 const useLaunch = create(() => ({ isLaunched: false }));
 
@@ -9,6 +9,6 @@ export const useIsLaunched = () => useLaunch((state) => state.isLaunched);
 export function finishLaunch() {
   const finish = () => setTimeout(() => useLaunch.setState({ isLaunched: true }));
   // Nothing is drawn out of sight, so there is no frame to wait for.
-  if (AppState.currentState === "background") finish();
-  else requestAnimationFrame(finish);
+  if (isInFront()) requestAnimationFrame(finish);
+  else finish();
 }

@@ -49,14 +49,14 @@ const Wide = ({ isAtEdge, ...rest }) => (
   </View>
 );
 
-function HourColumn({ hour, isFirst, isPeak, showsTime, showsChance, isWide, isNarrow }) {
+function HourColumn({ hour, isFirst, isPeak, showsTime, showsChance, hasLongFigures, isCramped }) {
   const locale = useLocale();
-  const { t, temp, percent, language } = locale;
+  const { t, temp, degrees, percent, language } = locale;
   const { palette } = useTheme();
   const when = hour.isNow ? t("weather.now") : locale.hour(hour.wall);
   const chance = hour.rainChancePct === null ? null : percent(hour.rainChancePct);
-  // The sign gives way before the figures run into each other.
-  const figure = isWide || isNarrow ? temp(hour.tempC).replace("°", "") : temp(hour.tempC);
+  // The degree sign gives way before the figures run into each other.
+  const figure = hasLongFigures || isCramped ? degrees(hour.tempC) : temp(hour.tempC);
   const spoken = [
     when,
     temp(hour.tempC),
@@ -68,7 +68,7 @@ function HourColumn({ hour, isFirst, isPeak, showsTime, showsChance, isWide, isN
       accessible
       role="img"
       aria-label={spoken.filter(Boolean).join(", ")}
-      className={`grow items-center gap-1 ${isWide ? "w-scaled-27" : "w-scaled-21"}`}
+      className={`grow items-center gap-1 ${hasLongFigures ? "w-scaled-27" : "w-scaled-21"}`}
     >
       <Wide tone="muted" isAtEdge={isFirst}>
         {showsTime ? when : ""}
@@ -76,7 +76,7 @@ function HourColumn({ hour, isFirst, isPeak, showsTime, showsChance, isWide, isN
       <ConditionIcon
         code={hour.conditionCode}
         isDay={hour.isDay}
-        size={isNarrow ? 20 : 24}
+        size={isCramped ? 20 : 24}
         palette={palette}
       />
       <Wide tone={isPeak ? "accent" : "ink"}>{figure}</Wide>
@@ -93,15 +93,15 @@ function HourColumn({ hour, isFirst, isPeak, showsTime, showsChance, isWide, isN
 }
 
 export default function HourlyChart({ reading }) {
-  const { t, temp } = useLocale();
+  const { t, degrees } = useLocale();
   const [width, setWidth] = useState(0);
   const hours = reading.hours.slice(0, HOURS_SHOWN);
   const highest = (field) => hours.reduce((top, hour) => (hour[field] > top[field] ? hour : top));
   const peak = highest("tempC");
   const wettest = hours.indexOf(highest("rainChancePct"));
   // Twelve of "16" fit the narrowest phone; twelve of "−16" scroll there.
-  const isWide = hours.some((hour) => temp(hour.tempC).length > 3);
-  const isNarrow = width > 0 && width / hours.length < 25;
+  const hasLongFigures = hours.some((hour) => degrees(hour.tempC).length > 2);
+  const isCramped = width > 0 && width / hours.length < 25;
   return (
     <View className="overflow-hidden rounded-card border border-line py-gutter">
       <ScrollView
@@ -123,8 +123,8 @@ export default function HourlyChart({ reading }) {
               hour={hour}
               isFirst={index === 0}
               isPeak={hour === peak}
-              isWide={isWide}
-              isNarrow={isNarrow}
+              hasLongFigures={hasLongFigures}
+              isCramped={isCramped}
               showsTime={index % LABEL_EVERY === 0}
               showsChance={(index - wettest) % LABEL_EVERY === 0}
             />
