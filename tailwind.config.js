@@ -18,11 +18,13 @@ module.exports = {
       transparent: "transparent",
       ...Object.fromEntries(COLOURS.map((name) => [name, `var(--${name})`])),
     },
+    // Each weight is a family of its own, so `font-bold` must not also thicken it.
+    fontWeight: {},
     fontFamily: {
       regular: ["PretendardRegular", "sans-serif"],
-      strong: ["PretendardMedium", "sans-serif"],
-      heavy: ["PretendardSemiBold", "sans-serif"],
-      loud: ["PretendardBold", "sans-serif"],
+      medium: ["PretendardMedium", "sans-serif"],
+      semibold: ["PretendardSemiBold", "sans-serif"],
+      bold: ["PretendardBold", "sans-serif"],
     },
     fontSize: {
       figure: type(56, 64),

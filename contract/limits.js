@@ -1,17 +1,6 @@
-export const SECOND = 1000;
-export const MINUTE = 60 * SECOND;
-export const HOUR = 60 * MINUTE;
-export const DAY = 24 * HOUR;
+import { DAY, SECOND } from "./time.js";
 
 export const REQUEST_TIMEOUT_MS = 10 * SECOND;
-
-export const FRESH_MS = {
-  weather: 30 * MINUTE,
-  quotesWatched: 60 * SECOND,
-  quotes: 5 * MINUTE,
-  news: 15 * MINUTE,
-  config: 15 * MINUTE,
-};
 
 export const MAX_URL_LENGTH = 2048;
 export const MAX_TITLE_LENGTH = 300;
@@ -23,6 +12,3 @@ export const MAX_TRACKED_ASSETS = 10;
 export const MAX_CATALOGUE_ASSETS = 200;
 export const MIN_PLACE_QUERY = 2;
 export const MAX_PLACE_QUERY = 100;
-
-/** About a kilometre: all that ever leaves the phone of a position. */
-export const roundCoordinate = (degrees) => Math.round(degrees * 100) / 100 + 0;

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { HOUR } from "../contract/limits.js";
+import { HOUR } from "../contract/time.js";
 import { eventually, openApp, sees, seesNo } from "./harness.js";
 import { BACKEND_ROUTES } from "./readers.js";
 

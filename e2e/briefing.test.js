@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { existsSync, readFileSync } from "node:fs";
 import { test } from "node:test";
-import { DAY, HOUR, MINUTE } from "../contract/limits.js";
+import { DAY, HOUR, MINUTE } from "../contract/time.js";
 import { status } from "../server/testing/sourceServer.js";
 import { eventually, openApp, sees, seesNo } from "./harness.js";
 import { BACKEND_ROUTES } from "./readers.js";

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { DAY, HOUR, MINUTE } from "../contract/limits.js";
+import { DAY, HOUR, MINUTE } from "../contract/time.js";
 import { eventually, openApp, sees, seesNo } from "./harness.js";
 import { changeableDay } from "./tour.js";
 

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { MINUTE } from "../contract/limits.js";
+import { MINUTE } from "../contract/time.js";
 import { eventually, openApp, sees, seesNo } from "./harness.js";
 import { MORNING, storiesFeed } from "./world.js";
 import { sheetAtRest } from "./tour.js";

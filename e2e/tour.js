@@ -1,5 +1,5 @@
 import { readdirSync, readFileSync } from "node:fs";
-import { HOUR } from "../contract/limits.js";
+import { HOUR } from "../contract/time.js";
 import { MORNING } from "./world.js";
 
 export function wordsOf(language) {

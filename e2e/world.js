@@ -1,6 +1,6 @@
 import { resolve } from "node:path";
-import { HOUR } from "../contract/limits.js";
-import { CATEGORIES } from "../contract/records.js";
+import { HOUR } from "../contract/time.js";
+import { CATEGORIES } from "../contract/records/config.js";
 import { startServer } from "../server/start.js";
 import { rssBody } from "../server/testing/feedBody.js";
 import { forecastBody } from "../server/testing/forecastBody.js";

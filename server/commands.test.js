@@ -4,7 +4,7 @@ import { once } from "node:events";
 import { connect } from "node:net";
 import { test } from "node:test";
 import { fileURLToPath } from "node:url";
-import { CATEGORIES } from "../contract/records.js";
+import { CATEGORIES } from "../contract/records/config.js";
 import { feedPath, startAllSources } from "./testing/allSources.js";
 import { eventually } from "./testing/eventually.js";
 import { rssBody } from "./testing/feedBody.js";

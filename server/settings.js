@@ -1,6 +1,7 @@
 import { isIP } from "node:net";
 import * as v from "valibot";
-import { REQUEST_TIMEOUT_MS, SECOND } from "../contract/limits.js";
+import { REQUEST_TIMEOUT_MS } from "../contract/limits.js";
+import { SECOND } from "../contract/time.js";
 import { SetupError } from "./errors.js";
 
 // The app gives up at REQUEST_TIMEOUT_MS, and must have its answer before that.

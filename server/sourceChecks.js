@@ -1,4 +1,5 @@
-import { DAY, MAX_ARTICLE_AGE_MS } from "../contract/limits.js";
+import { MAX_ARTICLE_AGE_MS } from "../contract/limits.js";
+import { DAY } from "../contract/time.js";
 import { listedFeeds } from "./config/parseConfig.js";
 import { fetchQuotes } from "./quotes/ticker.js";
 import { fetchForecast } from "./weather/fetchForecast.js";

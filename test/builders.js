@@ -1,6 +1,6 @@
 import * as v from "valibot";
-import { DAY, HOUR, MINUTE } from "../contract/limits";
-import { weatherSnapshot } from "../contract/records";
+import { DAY, HOUR, MINUTE } from "../contract/time";
+import { weatherSnapshot } from "../contract/records/weather";
 import { createLocale } from "../src/shared/i18n/createLocale";
 
 const iso = (at) => new Date(at).toISOString();

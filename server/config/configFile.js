@@ -1,5 +1,5 @@
 import { readFile } from "node:fs/promises";
-import { SECOND } from "../../contract/limits.js";
+import { SECOND } from "../../contract/time.js";
 import { SetupError } from "../errors.js";
 import { parseConfig } from "./parseConfig.js";
 

@@ -2,7 +2,8 @@ import { decodeBuffer } from "encoding-sniffer";
 import * as v from "valibot";
 import { withDefaults } from "../../contract/defaultConfig.js";
 import { cleanFeedUrl } from "../../contract/feedUrl.js";
-import { assetSymbol, remoteConfig, webUrl } from "../../contract/records.js";
+import { remoteConfig } from "../../contract/records/config.js";
+import { assetSymbol, webUrl } from "../../contract/records/fields.js";
 import { SetupError } from "../errors.js";
 import { isWebAddress } from "../settings.js";
 

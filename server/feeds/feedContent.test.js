@@ -3,7 +3,7 @@ import { test } from "node:test";
 import * as fc from "fast-check";
 import * as v from "valibot";
 import { MAX_TITLE_LENGTH } from "../../contract/limits.js";
-import { feedAnswer } from "../../contract/records.js";
+import { feedAnswer } from "../../contract/records/feed.js";
 import { feedPath } from "../testing/allSources.js";
 import { sourceFor, startBackend } from "../testing/backend.js";
 import { atomBody, longFeedBody, rssBody } from "../testing/feedBody.js";

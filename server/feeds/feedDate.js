@@ -1,4 +1,4 @@
-import { MINUTE } from "../../contract/limits.js";
+import { MINUTE } from "../../contract/time.js";
 
 // Publishers write month names in their own language more often than the standards allow.
 const MONTH_LANGUAGES = ["en", "ru", "de", "fr", "es", "it", "pt", "nl", "pl", "uk", "sv", "tr"];

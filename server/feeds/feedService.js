@@ -1,4 +1,4 @@
-import { MINUTE } from "../../contract/limits.js";
+import { MINUTE } from "../../contract/time.js";
 import { createSourceCache } from "../sources/sourceCache.js";
 import { MEGABYTE } from "../sources/units.js";
 

@@ -1,6 +1,6 @@
 import { fileURLToPath } from "node:url";
 import Piscina from "piscina";
-import { MINUTE } from "../../contract/limits.js";
+import { MINUTE } from "../../contract/time.js";
 import { ApiError } from "../errors.js";
 import { timedOut } from "../sources/download.js";
 import { MAX_PARSER_HEAP_MB } from "./limits.js";

@@ -1,6 +1,6 @@
 import { gzipSync } from "node:zlib";
 import { LRUCache } from "lru-cache";
-import { SECOND } from "../../contract/limits.js";
+import { SECOND } from "../../contract/time.js";
 import { createSingleFlight } from "../sources/singleFlight.js";
 import { MEGABYTE } from "../sources/units.js";
 import { accepts, MIN_COMPRESSED_BYTES } from "./encodings.js";

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { MINUTE } from "../../contract/limits.js";
+import { MINUTE } from "../../contract/time.js";
 import { feedPath } from "../testing/allSources.js";
 import { startBackend, startConfigured } from "../testing/backend.js";
 import { status } from "../testing/sourceServer.js";

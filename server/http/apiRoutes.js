@@ -1,5 +1,5 @@
 import rateLimiter from "@fastify/rate-limit";
-import { MINUTE, SECOND } from "../../contract/limits.js";
+import { MINUTE, SECOND } from "../../contract/time.js";
 import { ApiError } from "../errors.js";
 import { createFeedService } from "../feeds/feedService.js";
 import { createQuoteService } from "../quotes/quoteService.js";

@@ -1,13 +1,13 @@
 import * as v from "valibot";
 import { cleanFeedUrl } from "../../contract/feedUrl.js";
+import { roundCoordinate } from "../../contract/coordinates.js";
 import {
   MAX_CATALOGUE_ASSETS,
   MAX_PLACE_QUERY,
   MAX_URL_LENGTH,
   MIN_PLACE_QUERY,
-  roundCoordinate,
 } from "../../contract/limits.js";
-import { assetSymbol, coordinates, LANGUAGES } from "../../contract/records.js";
+import { assetSymbol, coordinates, LANGUAGES } from "../../contract/records/fields.js";
 import { ApiError } from "../errors.js";
 
 const degrees = (range) =>

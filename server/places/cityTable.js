@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs";
 import { tsvParse } from "d3-dsv";
-import { LANGUAGES } from "../../contract/records.js";
+import { LANGUAGES } from "../../contract/records/fields.js";
 import { fold } from "./fold.js";
 import { createNameIndex } from "./nameIndex.js";
 import { packTexts } from "./packedTexts.js";

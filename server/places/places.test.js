@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import * as fc from "fast-check";
 import * as v from "valibot";
-import { place } from "../../contract/records.js";
+import { place } from "../../contract/records/place.js";
 import { startBackend } from "../testing/backend.js";
 import { fold } from "./fold.js";
 import { loadGazetteer } from "./gazetteer.js";

@@ -1,4 +1,4 @@
-import { SECOND } from "../../contract/limits.js";
+import { SECOND } from "../../contract/time.js";
 import { ApiError } from "../errors.js";
 import { MEGABYTE } from "../sources/units.js";
 import { createSourceCache } from "../sources/sourceCache.js";

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import * as v from "valibot";
-import { quote } from "../../contract/records.js";
+import { quote } from "../../contract/records/quote.js";
 import { sourceFor, startBackend } from "../testing/backend.js";
 import { NEEDS_RECORDINGS, recording } from "../testing/recordings.js";
 import { scratchConfig } from "../testing/scratch.js";

@@ -1,5 +1,5 @@
 import { generateRssFeed } from "feedsmith";
-import { HOUR, MINUTE } from "../../contract/limits.js";
+import { HOUR, MINUTE } from "../../contract/time.js";
 import { seeded } from "./noise.js";
 import { SAMPLE_NEWS } from "./sampleNews.js";
 

@@ -1,4 +1,4 @@
-import { DAY, HOUR } from "../../contract/limits.js";
+import { DAY, HOUR } from "../../contract/time.js";
 import { drift } from "./noise.js";
 import { writeForecast } from "./writeForecast.js";
 

@@ -1,5 +1,6 @@
 import Fastify from "fastify";
-import { CATEGORIES, LANGUAGES } from "../../contract/records.js";
+import { CATEGORIES } from "../../contract/records/config.js";
+import { LANGUAGES } from "../../contract/records/fields.js";
 import { sampleFeed } from "./sampleFeed.js";
 import { sampleForecast } from "./sampleForecast.js";
 import { sampleTicker } from "./sampleTicker.js";

@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE } from "../../contract/limits.js";
+import { DAY, HOUR, MINUTE } from "../../contract/time.js";
 import { drift, seeded } from "./noise.js";
 
 // prettier-ignore

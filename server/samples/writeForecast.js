@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE, SECOND } from "../../contract/limits.js";
+import { DAY, HOUR, MINUTE, SECOND } from "../../contract/time.js";
 import { offsetReader } from "../weather/zone.js";
 
 const DAYS = 5;

@@ -1,5 +1,5 @@
 import { LRUCache } from "lru-cache";
-import { MINUTE, SECOND } from "../../contract/limits.js";
+import { MINUTE, SECOND } from "../../contract/time.js";
 import { SourceDownError } from "../errors.js";
 
 const FIRST_PAUSE_MS = 2 * SECOND;

@@ -1,5 +1,5 @@
 import { create as createClient } from "axios";
-import { SECOND } from "../../contract/limits.js";
+import { SECOND } from "../../contract/time.js";
 import { ApiError, SourceDownError } from "../errors.js";
 import { MEGABYTE } from "./units.js";
 

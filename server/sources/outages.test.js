@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { setTimeout as sleep } from "node:timers/promises";
-import { DAY, HOUR, MINUTE, SECOND } from "../../contract/limits.js";
+import { DAY, HOUR, MINUTE, SECOND } from "../../contract/time.js";
 import { startConfigured } from "../testing/backend.js";
 import { silence, status } from "../testing/sourceServer.js";
 

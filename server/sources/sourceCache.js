@@ -1,6 +1,6 @@
 import { deflateRawSync, inflateRawSync } from "node:zlib";
 import { LRUCache } from "lru-cache";
-import { DAY, SECOND } from "../../contract/limits.js";
+import { DAY, SECOND } from "../../contract/time.js";
 import { createBackoff } from "./backoff.js";
 import { withDeadline } from "./deadline.js";
 import { createSingleFlight } from "./singleFlight.js";

@@ -1,4 +1,4 @@
-import { HOUR } from "../../contract/limits.js";
+import { HOUR } from "../../contract/time.js";
 import { writeForecast } from "../samples/writeForecast.js";
 
 const MILD_AND_DRY = {

@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE } from "../../contract/limits.js";
+import { DAY, HOUR, MINUTE } from "../../contract/time.js";
 import { dateAt, unusableForecast } from "./readForecast.js";
 import { offsetReader, offsetsBetween } from "./zone.js";
 

@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE, SECOND } from "../../contract/limits.js";
+import { DAY, HOUR, MINUTE, SECOND } from "../../contract/time.js";
 import { ApiError } from "../errors.js";
 
 // Each unit that the format names, with its conversion to ours.

@@ -1,5 +1,5 @@
 import { conditionText } from "../../contract/conditions.js";
-import { MINUTE } from "../../contract/limits.js";
+import { MINUTE } from "../../contract/time.js";
 import { ApiError } from "../errors.js";
 import { MEGABYTE } from "../sources/units.js";
 import { createSourceCache } from "../sources/sourceCache.js";

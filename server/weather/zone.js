@@ -1,5 +1,5 @@
 import { LRUCache } from "lru-cache";
-import { DAY, MINUTE } from "../../contract/limits.js";
+import { DAY, MINUTE } from "../../contract/time.js";
 
 const formats = new LRUCache({
   max: 500,

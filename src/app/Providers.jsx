@@ -1,11 +1,11 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
-import AfterLaunch from "../shared/components/AfterLaunch";
-import CrashGuard from "../shared/components/CrashGuard";
-import Toast from "../shared/components/Toast";
+import AfterLaunch from "../shared/components/layout/AfterLaunch";
+import CrashGuard from "../shared/components/layout/CrashGuard";
+import Toast from "../shared/components/layout/Toast";
 import LocaleProvider from "../shared/i18n/LocaleProvider";
-import { removeCached } from "../shared/lib/cacheStorage";
-import { queryClient } from "../shared/lib/queryClient";
+import { removeCached } from "../shared/storage/cacheStorage";
+import { queryClient } from "../shared/queries/queryClient";
 import { ClockProvider } from "../shared/stores/clockStore";
 import ThemeProvider from "../shared/styles/ThemeProvider";
 import Upkeep from "./Upkeep";

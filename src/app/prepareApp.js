@@ -2,7 +2,7 @@ import { loadSavedBriefing } from "../features/briefing/lib/savedBriefing";
 import { recordOpen, useStreak, useUnlocks } from "../features/streak/stores/streakStore";
 import { isInFront } from "../shared/lib/appState";
 import { tickClock } from "../shared/stores/clockStore";
-import { loadRecords } from "../shared/stores/createRecordStore";
+import { loadRecords } from "../shared/storage/createRecordStore";
 import { loadFonts } from "../shared/styles/fonts";
 
 /** All that the first screen waits for. None of it touches the network. */

@@ -1,7 +1,10 @@
 import * as v from "valibot";
 import { DEFAULT_CONFIG } from "../../contract/defaultConfig";
-import { HOUR, REQUEST_TIMEOUT_MS } from "../../contract/limits";
-import { feedAnswer, place, quote } from "../../contract/records";
+import { REQUEST_TIMEOUT_MS } from "../../contract/limits";
+import { HOUR } from "../../contract/time";
+import { feedAnswer } from "../../contract/records/feed";
+import { place } from "../../contract/records/place";
+import { quote } from "../../contract/records/quote";
 import { buildSnapshot } from "../builders";
 
 // Stands in for src/shared/lib/backend.js, with the same five functions.

@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE } from "../../contract/limits";
+import { DAY, HOUR, MINUTE } from "../../contract/time";
 import { buildSnapshot } from "../builders";
 import { setBackend } from "./fixedBackend";
 import { formatWall, instantIn, parseWall, wallIn } from "./timeZones";

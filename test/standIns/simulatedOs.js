@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE } from "../../contract/limits";
+import { DAY, HOUR, MINUTE } from "../../contract/time";
 import { formatWall, instantIn, instantsIn, wallIn } from "./timeZones";
 
 const IOS_PENDING_LIMIT = 64;

@@ -1,6 +1,6 @@
 import { setImmediate } from "node:timers/promises";
 import { Platform } from "react-native";
-import { SECOND } from "../../contract/limits";
+import { SECOND } from "../../contract/time";
 import { AppProcess } from "./appProcess";
 import { setBackend } from "./fixedBackend";
 import { SimulatedOs } from "./simulatedOs";
@@ -122,7 +122,7 @@ export class SimulatedPhone {
   }
 
   showBriefing() {
-    const { queryClient } = this.load("shared/lib/queryClient");
+    const { queryClient } = this.load("shared/queries/queryClient");
     const { briefingQueries } = this.load("features/briefing/lib/savedBriefing");
     briefingQueries().forEach((query) => queryClient.prefetchQuery(query));
   }

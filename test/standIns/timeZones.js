@@ -1,4 +1,4 @@
-import { DAY, MINUTE } from "../../contract/limits";
+import { DAY, MINUTE } from "../../contract/time";
 
 // Zone rules from Node's own database, so that the simulated system shares no sums with the app.
 

@@ -1,7 +1,7 @@
 import dayjs from "dayjs";
 import "dayjs/locale/ru";
 import utc from "dayjs/plugin/utc";
-import { DAY, HOUR, MINUTE } from "../../../contract/limits";
+import { DAY, HOUR, MINUTE } from "../../../contract/time";
 import { deviceWall, startOfDay } from "../lib/wallClock";
 import { i18n } from "./index";
 import { formatNumber, formatPercentChange, formatPrice } from "./numbers";

@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE } from "../../../contract/limits";
+import { DAY, HOUR, MINUTE } from "../../../contract/time";
 import { localeOf } from "../../../test/builders";
 import english from "./en";
 import russian from "./ru";

@@ -1,6 +1,10 @@
 import * as v from "valibot";
-import { roundCoordinate } from "../../../contract/limits";
-import { feedAnswer, place, quote, remoteConfig, weatherSnapshot } from "../../../contract/records";
+import { roundCoordinate } from "../../../contract/coordinates";
+import { remoteConfig } from "../../../contract/records/config";
+import { feedAnswer } from "../../../contract/records/feed";
+import { place } from "../../../contract/records/place";
+import { quote } from "../../../contract/records/quote";
+import { weatherSnapshot } from "../../../contract/records/weather";
 import { api } from "./api";
 
 async function get(path, schema, params, signal) {

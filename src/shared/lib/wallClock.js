@@ -1,4 +1,4 @@
-import { DAY, MINUTE } from "../../../contract/limits";
+import { DAY, MINUTE } from "../../../contract/time";
 
 // A "wall" value is a clock reading in some zone, written as if it were UTC milliseconds.
 // Plain arithmetic on it gives that zone's days and hours, whatever zone the device is in.

@@ -1,9 +1,9 @@
 import { DEFAULT_CONFIG, withDefaults } from "../../../contract/defaultConfig";
-import { FRESH_MS } from "../../../contract/limits";
-import { remoteConfig } from "../../../contract/records";
+import { FRESH_MS } from "../../../contract/freshness";
+import { remoteConfig } from "../../../contract/records/config";
 import { fetchConfig } from "../lib/backend";
-import { queryClient } from "../lib/queryClient";
-import { useSavedQueries } from "../lib/savedQueries";
+import { queryClient } from "./queryClient";
+import { useSavedQueries } from "./savedQueries";
 
 export const configQuery = {
   queryKey: ["config"],

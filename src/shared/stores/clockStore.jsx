@@ -1,6 +1,6 @@
 import { createContext, use, useDeferredValue } from "react";
 import { create } from "zustand";
-import { MINUTE } from "../../../contract/limits";
+import { MINUTE } from "../../../contract/time";
 
 const useClock = create(() => ({ now: Date.now() }));
 const NowContext = createContext(null);

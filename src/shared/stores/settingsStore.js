@@ -1,8 +1,10 @@
 import * as v from "valibot";
-import { CATEGORIES, LANGUAGES, place } from "../../../contract/records";
+import { CATEGORIES } from "../../../contract/records/config";
+import { LANGUAGES } from "../../../contract/records/fields";
+import { place } from "../../../contract/records/place";
 import { deviceLanguage } from "../lib/device";
 import { THEME_IDS } from "../styles/themes";
-import { createRecordStore, salvagedList } from "./createRecordStore";
+import { createRecordStore, salvagedList } from "../storage/createRecordStore";
 
 export const WIDGETS = ["weather", "markets", "news"];
 export const APPEARANCES = ["light", "dark", "system"];

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
-import Copy from "../../../shared/components/Copy";
-import Icon from "../../../shared/components/Icon";
-import Touch from "../../../shared/components/Touch";
+import Copy from "../../../shared/components/basics/Copy";
+import Icon from "../../../shared/components/basics/Icon";
+import Touch from "../../../shared/components/basics/Touch";
 
 /** A labelled block that opens its tab. What has taps of its own goes `below`, outside the button. */
 export default function Block({ testID, tab, title, mark, children, below }) {

@@ -1,4 +1,4 @@
-import DataMark from "../../../shared/components/DataMark";
+import DataMark from "../../../shared/components/dataState/DataMark";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import ArticleText from "../../news/components/ArticleText";
 import NoArticles from "../../news/components/NoArticles";

@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import Svg, { Line, Path } from "react-native-svg";
-import AfterLaunch from "../../../shared/components/AfterLaunch";
-import Copy from "../../../shared/components/Copy";
+import AfterLaunch from "../../../shared/components/layout/AfterLaunch";
+import Copy from "../../../shared/components/basics/Copy";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import { useTheme } from "../../../shared/styles/ThemeProvider";
 import Figure from "../../outfit/components/figure/Figure";

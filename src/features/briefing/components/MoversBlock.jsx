@@ -1,7 +1,7 @@
 import { View } from "react-native";
-import Awaiting from "../../../shared/components/Awaiting";
-import Copy from "../../../shared/components/Copy";
-import DataMark from "../../../shared/components/DataMark";
+import Awaiting from "../../../shared/components/dataState/Awaiting";
+import Copy from "../../../shared/components/basics/Copy";
+import DataMark from "../../../shared/components/dataState/DataMark";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import Change from "../../markets/components/Change";
 import Block from "./Block";

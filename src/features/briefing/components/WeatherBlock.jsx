@@ -1,7 +1,7 @@
 import { View } from "react-native";
-import AfterLaunch from "../../../shared/components/AfterLaunch";
-import Sentence from "../../../shared/components/Sentence";
-import { useSheet } from "../../../shared/components/useSheet";
+import AfterLaunch from "../../../shared/components/layout/AfterLaunch";
+import Sentence from "../../../shared/components/basics/Sentence";
+import { useSheet } from "../../../shared/hooks/useSheet";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import { useTheme } from "../../../shared/styles/ThemeProvider";
 import ConditionIcon from "../../weather/components/ConditionIcon";

@@ -1,4 +1,4 @@
-import { DAY, HOUR } from "../../../../contract/limits";
+import { DAY, HOUR } from "../../../../contract/time";
 import { deviceWall, startOfDay } from "../../../shared/lib/wallClock";
 import { topMovers } from "../../markets/lib/movers";
 import { countArticlesSince, pickHeadlines } from "../../news/lib/articles";

@@ -1,12 +1,12 @@
-import { removeCached } from "../../../shared/lib/cacheStorage";
-import { queryClient } from "../../../shared/lib/queryClient";
-import { restoreQueries } from "../../../shared/lib/savedQueries";
+import { removeCached } from "../../../shared/storage/cacheStorage";
+import { queryClient } from "../../../shared/queries/queryClient";
+import { restoreQueries } from "../../../shared/queries/savedQueries";
 import { configQuery, currentConfig } from "../../../shared/queries/configQuery";
-import { loadRecords } from "../../../shared/stores/createRecordStore";
+import { loadRecords } from "../../../shared/storage/createRecordStore";
 import { useSettings } from "../../../shared/stores/settingsStore";
 import { currentAssets, quotesQuery } from "../../markets/queries/quotesQuery";
 import { useAssets } from "../../markets/stores/assetsStore";
-import { categorySources } from "../../news/lib/feedSources";
+import { categorySources } from "../../news/lib/subscriptions";
 import { answeredFeeds, feedQuery } from "../../news/queries/feedQuery";
 import { useFeeds } from "../../news/stores/feedsStore";
 import { useVisit } from "../../news/stores/visitStore";

@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import Copy from "../../../shared/components/Copy";
+import Copy from "../../../shared/components/basics/Copy";
 
 export default function AssetName({ asset }) {
   return (

@@ -1,4 +1,4 @@
-import Copy from "../../../shared/components/Copy";
+import Copy from "../../../shared/components/basics/Copy";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import { directionOf } from "../../../shared/i18n/numbers";
 

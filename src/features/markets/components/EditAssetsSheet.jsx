@@ -1,12 +1,12 @@
 import { selectionAsync } from "expo-haptics";
 import { Pressable, View } from "react-native";
 import { MAX_TRACKED_ASSETS } from "../../../../contract/limits";
-import Copy from "../../../shared/components/Copy";
-import Icon from "../../../shared/components/Icon";
-import IconButton from "../../../shared/components/IconButton";
-import Section from "../../../shared/components/Section";
+import Copy from "../../../shared/components/basics/Copy";
+import Icon from "../../../shared/components/basics/Icon";
+import IconButton from "../../../shared/components/controls/IconButton";
+import Section from "../../../shared/components/layout/Section";
 import { DraggableList, Sheet } from "../../../shared/components/gestures";
-import Touch from "../../../shared/components/Touch";
+import Touch from "../../../shared/components/basics/Touch";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import { useConfigQuery } from "../../../shared/queries/configQuery";
 import { saveAssets } from "../stores/assetsStore";

@@ -1,6 +1,6 @@
 import * as v from "valibot";
-import { FRESH_MS } from "../../../../contract/limits";
-import { quote } from "../../../../contract/records";
+import { FRESH_MS } from "../../../../contract/freshness";
+import { quote } from "../../../../contract/records/quote";
 import { fetchQuotes } from "../../../shared/lib/backend";
 import { currentConfig } from "../../../shared/queries/configQuery";
 import { trackedAssets, useAssets } from "../stores/assetsStore";

@@ -1,8 +1,8 @@
 import { useMemo } from "react";
-import { FRESH_MS } from "../../../../contract/limits";
-import { describeSource } from "../../../shared/lib/describeSource";
-import { queryClient } from "../../../shared/lib/queryClient";
-import { useSavedQueries } from "../../../shared/lib/savedQueries";
+import { FRESH_MS } from "../../../../contract/freshness";
+import { describeSource } from "../../../shared/queries/dataStatus";
+import { queryClient } from "../../../shared/queries/queryClient";
+import { useSavedQueries } from "../../../shared/queries/savedQueries";
 import { useConfigQuery } from "../../../shared/queries/configQuery";
 import { trackedAssets, useAssets } from "../stores/assetsStore";
 import { currentAssets, quotesQuery } from "./quotesQuery";

@@ -1,7 +1,7 @@
 import * as v from "valibot";
 import { MAX_TRACKED_ASSETS } from "../../../../contract/limits";
-import { asset } from "../../../../contract/records";
-import { createRecordStore, salvagedList } from "../../../shared/stores/createRecordStore";
+import { asset } from "../../../../contract/records/config";
+import { createRecordStore, salvagedList } from "../../../shared/storage/createRecordStore";
 
 const TRACKED_AT_FIRST = 5;
 

@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { MAX_CUSTOM_FEEDS, MAX_URL_LENGTH } from "../../../../contract/limits";
-import Button from "../../../shared/components/Button";
-import Card from "../../../shared/components/Card";
-import Copy from "../../../shared/components/Copy";
-import Field from "../../../shared/components/Field";
+import Button from "../../../shared/components/controls/Button";
+import Card from "../../../shared/components/basics/Card";
+import Copy from "../../../shared/components/basics/Copy";
+import Field from "../../../shared/components/controls/Field";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import { MAX_FEED_NAME } from "../lib/customFeedRules";
 import { useFeedCheck } from "../queries/useFeedCheck";

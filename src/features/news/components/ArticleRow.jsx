@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo, useState } from "react";
 import { Image, View } from "react-native";
-import Touch from "../../../shared/components/Touch";
+import Touch from "../../../shared/components/basics/Touch";
 import { openArticle } from "../lib/openArticle";
 import ArticleText from "./ArticleText";
 

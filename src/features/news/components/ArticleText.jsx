@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import Copy from "../../../shared/components/Copy";
+import Copy from "../../../shared/components/basics/Copy";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import { useNow } from "../../../shared/stores/clockStore";
 

@@ -1,5 +1,5 @@
-import { CATEGORIES } from "../../../../contract/records";
-import Chips from "../../../shared/components/Chips";
+import { CATEGORIES } from "../../../../contract/records/config";
+import Chips from "../../../shared/components/controls/Chips";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import {
   changeSettings,

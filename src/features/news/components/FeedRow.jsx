@@ -1,11 +1,11 @@
 import { useRef, useState } from "react";
 import { View } from "react-native";
-import Copy from "../../../shared/components/Copy";
-import Field from "../../../shared/components/Field";
+import Copy from "../../../shared/components/basics/Copy";
+import Field from "../../../shared/components/controls/Field";
 import { Swipeable } from "../../../shared/components/gestures";
-import Icon from "../../../shared/components/Icon";
-import IconButton from "../../../shared/components/IconButton";
-import SwitchRow from "../../../shared/components/SwitchRow";
+import Icon from "../../../shared/components/basics/Icon";
+import IconButton from "../../../shared/components/controls/IconButton";
+import SwitchRow from "../../../shared/components/controls/SwitchRow";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import { showToast } from "../../../shared/stores/toastStore";
 import { MAX_FEED_NAME } from "../lib/customFeedRules";

@@ -1,5 +1,5 @@
 import * as fc from "fast-check";
-import { DAY, HOUR } from "../../../../contract/limits";
+import { DAY, HOUR } from "../../../../contract/time";
 import { countArticlesSince, dateItems, mergeArticles, pickHeadlines } from "./articles";
 
 const NOW = Date.parse("2027-03-03T08:00:00Z");

@@ -1,5 +1,5 @@
 import * as v from "valibot";
-import { webUrl } from "../../../../contract/records";
+import { webUrl } from "../../../../contract/records/fields";
 
 /** Publishers refuse to be framed, so a browser opens its own tab. */
 export function openArticle(_navigation, { link }) {

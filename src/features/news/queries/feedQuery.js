@@ -1,10 +1,11 @@
 import { CryptoDigestAlgorithm, digestStringAsync } from "expo-crypto";
 import * as v from "valibot";
-import { FRESH_MS } from "../../../../contract/limits";
-import { feedAnswer, instant } from "../../../../contract/records";
+import { FRESH_MS } from "../../../../contract/freshness";
+import { feedAnswer } from "../../../../contract/records/feed";
+import { instant } from "../../../../contract/records/fields";
 import { fetchFeed } from "../../../shared/lib/backend";
-import { removeCached } from "../../../shared/lib/cacheStorage";
-import { queryClient } from "../../../shared/lib/queryClient";
+import { removeCached } from "../../../shared/storage/cacheStorage";
+import { queryClient } from "../../../shared/queries/queryClient";
 import { dateItems } from "../lib/articles";
 import { fetchProblem } from "../lib/customFeedRules";
 import { updateFeed } from "../stores/feedsStore";

@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import { queryClient } from "../../../shared/lib/queryClient";
+import { queryClient } from "../../../shared/queries/queryClient";
 import { checkNewFeed, fetchProblem } from "../lib/customFeedRules";
 import { useFeeds } from "../stores/feedsStore";
 import { feedQuery } from "./feedQuery";

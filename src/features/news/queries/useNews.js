@@ -1,11 +1,11 @@
 import { replaceEqualDeep } from "@tanstack/react-query";
 import { useMemo, useState } from "react";
-import { FRESH_MS } from "../../../../contract/limits";
+import { FRESH_MS } from "../../../../contract/freshness";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
-import { describeSource } from "../../../shared/lib/describeSource";
-import { useSavedQueries } from "../../../shared/lib/savedQueries";
+import { describeSource } from "../../../shared/queries/dataStatus";
+import { useSavedQueries } from "../../../shared/queries/savedQueries";
 import { useConfigQuery } from "../../../shared/queries/configQuery";
-import { categorySources, customSources } from "../lib/feedSources";
+import { categorySources, customSources } from "../lib/subscriptions";
 import { useFeeds } from "../stores/feedsStore";
 import { answeredFeeds, feedQuery } from "./feedQuery";
 

@@ -3,11 +3,11 @@ import { useCallback, useRef, useState } from "react";
 import { BackHandler, View } from "react-native";
 import { WebView } from "react-native-webview";
 import * as v from "valibot";
-import { webUrl } from "../../../../contract/records";
-import Copy from "../../../shared/components/Copy";
-import IconButton from "../../../shared/components/IconButton";
-import Notice from "../../../shared/components/Notice";
-import Screen from "../../../shared/components/Screen";
+import { webUrl } from "../../../../contract/records/fields";
+import Copy from "../../../shared/components/basics/Copy";
+import IconButton from "../../../shared/components/controls/IconButton";
+import Notice from "../../../shared/components/dataState/Notice";
+import Screen from "../../../shared/components/layout/Screen";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 
 const isWebPage = (url) => /^https?:\/\//i.test(url);

@@ -1,6 +1,6 @@
 import * as v from "valibot";
-import { instant, webUrl } from "../../../../contract/records";
-import { createRecordStore, salvagedList } from "../../../shared/stores/createRecordStore";
+import { instant, webUrl } from "../../../../contract/records/fields";
+import { createRecordStore, salvagedList } from "../../../shared/storage/createRecordStore";
 import { checkNewFeed } from "../lib/customFeedRules";
 
 const customFeed = v.object({

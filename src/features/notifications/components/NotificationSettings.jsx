@@ -1,23 +1,23 @@
 import { Platform, View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
-import { DAY } from "../../../../contract/limits";
-import Button from "../../../shared/components/Button";
-import Copy from "../../../shared/components/Copy";
-import Notice from "../../../shared/components/Notice";
-import Row from "../../../shared/components/Row";
-import SwitchRow from "../../../shared/components/SwitchRow";
+import { DAY } from "../../../../contract/time";
+import Button from "../../../shared/components/controls/Button";
+import Copy from "../../../shared/components/basics/Copy";
+import Notice from "../../../shared/components/dataState/Notice";
+import Row from "../../../shared/components/controls/Row";
+import SwitchRow from "../../../shared/components/controls/SwitchRow";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import { startOfDay } from "../../../shared/lib/wallClock";
 import { useNow } from "../../../shared/stores/clockStore";
 import { changeSettings, useSettings } from "../../../shared/stores/settingsStore";
-import { askForNotifications } from "../lib/permission";
+import { askForNotifications } from "../lib/device/permission";
 import { sendTest } from "../lib/sendTest";
-import { syncSchedule } from "../lib/syncSchedule";
+import { syncSchedule } from "../lib/planning/syncSchedule";
 import {
   hasExactAlarmSetting,
   openExactAlarmSetting,
   openNotificationSettings,
-} from "../lib/systemSettings";
+} from "../lib/device/systemSettings";
 import { useStatus } from "../stores/statusStore";
 import Preview from "./Preview";
 import ScheduleRows from "./ScheduleRows";

@@ -5,12 +5,12 @@ import { ClockProvider, tickClock } from "../../../shared/stores/clockStore";
 import { changeSettings, useSettings } from "../../../shared/stores/settingsStore";
 import ThemeProvider from "../../../shared/styles/ThemeProvider";
 import { loadSavedBriefing } from "../../briefing/lib/savedBriefing";
-import { notifier } from "../lib/notifier";
-import { syncSchedule } from "../lib/syncSchedule";
+import { notifier } from "../lib/device/notifier";
+import { syncSchedule } from "../lib/planning/syncSchedule";
 import NotificationSettings from "./NotificationSettings";
 
-jest.mock("../lib/notifier", () => ({
-  notifier: require("../lib/memoryNotifier").createMemoryNotifier(),
+jest.mock("../lib/device/notifier", () => ({
+  notifier: require("../lib/device/memoryNotifier").createMemoryNotifier(),
 }));
 
 const mainSwitch = () => screen.getByRole("switch", { name: /Morning notification/ });

@@ -1,9 +1,9 @@
 import { startTransition, useEffect, useReducer } from "react";
 import { Image, View } from "react-native";
-import Copy from "../../../shared/components/Copy";
+import Copy from "../../../shared/components/basics/Copy";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import { useNow } from "../../../shared/stores/clockStore";
-import { textAt, watchInputs } from "../lib/currentText";
+import { textAt, watchInputs } from "../lib/wording/currentText";
 
 const APP_ICON = require("../../../shared/assets/images/favicon.png");
 

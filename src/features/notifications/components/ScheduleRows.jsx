@@ -1,8 +1,8 @@
 import { View } from "react-native";
-import { DAY } from "../../../../contract/limits";
-import Chips from "../../../shared/components/Chips";
-import SwitchRow from "../../../shared/components/SwitchRow";
-import TimeRow from "../../../shared/components/TimeRow";
+import { DAY } from "../../../../contract/time";
+import Chips from "../../../shared/components/controls/Chips";
+import SwitchRow from "../../../shared/components/controls/SwitchRow";
+import TimeRow from "../../../shared/components/controls/TimeRow";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import {
   changeSettings,
@@ -11,7 +11,7 @@ import {
   WEEKDAYS,
 } from "../../../shared/stores/settingsStore";
 import { showToast } from "../../../shared/stores/toastStore";
-import { WEEKEND } from "../lib/slots";
+import { WEEKEND } from "../lib/planning/slots";
 
 const A_SUNDAY = Date.UTC(2026, 0, 4);
 // Where seven thumb-sized chips do not fit one line, the week breaks before the weekend.

@@ -1,14 +1,14 @@
-import { HOUR, MINUTE, SECOND } from "../../../../contract/limits";
-import { cacheWritesSettled } from "../../../shared/lib/cacheStorage";
-import { queryClient } from "../../../shared/lib/queryClient";
+import { HOUR, MINUTE, SECOND } from "../../../../contract/time";
+import { cacheWritesSettled } from "../../../shared/storage/cacheStorage";
+import { queryClient } from "../../../shared/queries/queryClient";
 import { configQuery } from "../../../shared/queries/configQuery";
 import { useSettings } from "../../../shared/stores/settingsStore";
 import { briefingQueries } from "../../briefing/lib/savedBriefing";
 import { useLedger } from "../stores/ledgerStore";
 import { useStatus } from "../stores/statusStore";
-import { dataFor } from "./currentText";
-import { ALL_FIGURES_MS, FORECAST_MS } from "./freshData";
-import { REARM, syncSchedule } from "./syncSchedule";
+import { dataFor } from "./wording/currentText";
+import { ALL_FIGURES_MS, FORECAST_MS } from "./wording/freshData";
+import { REARM, syncSchedule } from "./planning/syncSchedule";
 
 /** No phone lets a run be aimed at a time, so runs are frequent and each decides for itself. */
 export const RUN_EVERY_MS = 30 * MINUTE;

@@ -1,7 +1,7 @@
 import { dateOf, deviceWall } from "../../../shared/lib/wallClock";
 import { showToast } from "../../../shared/stores/toastStore";
-import { currentLocale, textAt } from "./currentText";
-import { notifier } from "./notifier";
+import { currentLocale, textAt } from "./wording/currentText";
+import { notifier } from "./device/notifier";
 
 /** Delivers the present text at once, beside the schedule, which it leaves as it is. */
 export async function sendTest() {

@@ -1,9 +1,9 @@
 import { onBackground, onForeground } from "../../../shared/lib/appState";
 import { useSettings } from "../../../shared/stores/settingsStore";
-import { setBackgroundRuns } from "./backgroundTask";
-import { watchInputs } from "./currentText";
-import { notifier } from "./notifier";
-import { REARM, syncSchedule } from "./syncSchedule";
+import { setBackgroundRuns } from "./device/backgroundTask";
+import { watchInputs } from "./wording/currentText";
+import { notifier } from "./device/notifier";
+import { REARM, syncSchedule } from "./planning/syncSchedule";
 
 // Lets the first screen draw, and a burst of changes end, before the system is spoken to.
 const SETTLE_MS = 300;

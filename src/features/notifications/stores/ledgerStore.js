@@ -1,6 +1,6 @@
 import * as v from "valibot";
-import { calendarDate } from "../../../../contract/records";
-import { createRecordStore, salvagedList } from "../../../shared/stores/createRecordStore";
+import { calendarDate } from "../../../../contract/records/fields";
+import { createRecordStore, salvagedList } from "../../../shared/storage/createRecordStore";
 
 const entry = v.object({ id: v.string(), date: calendarDate, time: v.string(), at: v.number() });
 

@@ -1,9 +1,9 @@
 import { View } from "react-native";
-import Copy from "../../../shared/components/Copy";
-import Icon from "../../../shared/components/Icon";
-import Sentence from "../../../shared/components/Sentence";
-import Touch from "../../../shared/components/Touch";
-import { useSheet } from "../../../shared/components/useSheet";
+import Copy from "../../../shared/components/basics/Copy";
+import Icon from "../../../shared/components/basics/Icon";
+import Sentence from "../../../shared/components/basics/Sentence";
+import Touch from "../../../shared/components/basics/Touch";
+import { useSheet } from "../../../shared/hooks/useSheet";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import { outfitHeadline, outfitLines } from "../lib/describeOutfit";
 import WhySheet from "./WhySheet";

@@ -1,7 +1,7 @@
 import { View } from "react-native";
-import Copy from "../../../shared/components/Copy";
-import SettingChips from "../../../shared/components/SettingChips";
-import TimeRow from "../../../shared/components/TimeRow";
+import Copy from "../../../shared/components/basics/Copy";
+import SettingChips from "../../../shared/components/controls/ChoiceChips";
+import TimeRow from "../../../shared/components/controls/TimeRow";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import { changeSettings, COMFORTS, useSettings } from "../../../shared/stores/settingsStore";
 import { COMFORT_SHIFT_C } from "../lib/bands";

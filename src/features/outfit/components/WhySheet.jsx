@@ -1,7 +1,7 @@
 import { View } from "react-native";
-import Copy from "../../../shared/components/Copy";
-import Icon from "../../../shared/components/Icon";
-import Section from "../../../shared/components/Section";
+import Copy from "../../../shared/components/basics/Copy";
+import Icon from "../../../shared/components/basics/Icon";
+import Section from "../../../shared/components/layout/Section";
 import { Sheet } from "../../../shared/components/gestures";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import { explainOutfit } from "../lib/explainOutfit";

@@ -1,5 +1,5 @@
 import { conditionKind } from "../../../../contract/conditions";
-import { HOUR } from "../../../../contract/limits";
+import { HOUR } from "../../../../contract/time";
 import { bandFor } from "./bands";
 
 export const WINDY_OVER_KPH = 40;

@@ -1,4 +1,4 @@
-import { DAY, HOUR } from "../../../../contract/limits";
+import { DAY, HOUR } from "../../../../contract/time";
 import { startOfDay, timeOfDay } from "../../../shared/lib/wallClock";
 
 /**

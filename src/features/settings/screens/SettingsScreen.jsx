@@ -1,15 +1,15 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { useEffect, useRef, useState } from "react";
 import { View } from "react-native";
-import { LANGUAGES } from "../../../../contract/records";
-import Copy from "../../../shared/components/Copy";
-import Header from "../../../shared/components/Header";
-import Row from "../../../shared/components/Row";
-import Screen from "../../../shared/components/Screen";
-import ScrollBody from "../../../shared/components/ScrollBody";
-import Section from "../../../shared/components/Section";
-import SettingChips from "../../../shared/components/SettingChips";
-import SwitchRow from "../../../shared/components/SwitchRow";
+import { LANGUAGES } from "../../../../contract/records/fields";
+import Copy from "../../../shared/components/basics/Copy";
+import Header from "../../../shared/components/layout/Header";
+import Row from "../../../shared/components/controls/Row";
+import Screen from "../../../shared/components/layout/Screen";
+import ScrollBody from "../../../shared/components/layout/ScrollBody";
+import Section from "../../../shared/components/layout/Section";
+import SettingChips from "../../../shared/components/controls/ChoiceChips";
+import SwitchRow from "../../../shared/components/controls/SwitchRow";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import {
   APPEARANCES,

@@ -1,9 +1,9 @@
 import { Keyboard, View } from "react-native";
-import { LANGUAGES } from "../../../../contract/records";
-import Copy from "../../../shared/components/Copy";
-import Icon from "../../../shared/components/Icon";
-import SettingChips from "../../../shared/components/SettingChips";
-import TimeRow from "../../../shared/components/TimeRow";
+import { LANGUAGES } from "../../../../contract/records/fields";
+import Copy from "../../../shared/components/basics/Copy";
+import Icon from "../../../shared/components/basics/Icon";
+import SettingChips from "../../../shared/components/controls/ChoiceChips";
+import TimeRow from "../../../shared/components/controls/TimeRow";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import { APPEARANCES, changeSettings, useSettings } from "../../../shared/stores/settingsStore";
 import CategoryChips from "../../news/components/CategoryChips";

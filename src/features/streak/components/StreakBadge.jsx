@@ -1,8 +1,8 @@
 import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
-import AfterLaunch from "../../../shared/components/AfterLaunch";
-import Copy from "../../../shared/components/Copy";
-import Touch from "../../../shared/components/Touch";
+import AfterLaunch from "../../../shared/components/layout/AfterLaunch";
+import Copy from "../../../shared/components/basics/Copy";
+import Touch from "../../../shared/components/basics/Touch";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import { useStreak } from "../stores/streakStore";
 

@@ -1,8 +1,8 @@
 import { View } from "react-native";
-import Card from "../../../shared/components/Card";
-import Copy from "../../../shared/components/Copy";
-import Icon from "../../../shared/components/Icon";
-import Row from "../../../shared/components/Row";
+import Card from "../../../shared/components/basics/Card";
+import Copy from "../../../shared/components/basics/Copy";
+import Icon from "../../../shared/components/basics/Icon";
+import Row from "../../../shared/components/controls/Row";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import { useConfigQuery } from "../../../shared/queries/configQuery";
 import { isUnlocked, rewardsOf } from "../lib/streakRules";

@@ -1,8 +1,8 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { View } from "react-native";
-import Copy from "../../../shared/components/Copy";
-import Icon from "../../../shared/components/Icon";
-import Touch from "../../../shared/components/Touch";
+import Copy from "../../../shared/components/basics/Copy";
+import Icon from "../../../shared/components/basics/Icon";
+import Touch from "../../../shared/components/basics/Touch";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import { useConfigQuery } from "../../../shared/queries/configQuery";
 import { changeSettings, useSettings } from "../../../shared/stores/settingsStore";

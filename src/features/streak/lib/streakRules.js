@@ -1,4 +1,4 @@
-import { DAY, MINUTE } from "../../../../contract/limits";
+import { DAY, MINUTE } from "../../../../contract/time";
 import { DEFAULT_CONFIG } from "../../../../contract/defaultConfig";
 import { dateOf } from "../../../shared/lib/wallClock";
 

@@ -1,5 +1,5 @@
 import * as fc from "fast-check";
-import { DAY, HOUR } from "../../../../contract/limits";
+import { DAY, HOUR } from "../../../../contract/time";
 import { advanceStreak, newlyEarned, rewardsOf } from "./streakRules";
 
 const NEW = { current: 0, best: 0, lastOpenDate: null, utcOffset: null };

@@ -1,7 +1,7 @@
 import * as v from "valibot";
-import { calendarDate, instant } from "../../../../contract/records";
+import { calendarDate, instant } from "../../../../contract/records/fields";
 import { deviceOffset } from "../../../shared/lib/wallClock";
-import { createRecordStore, salvagedList } from "../../../shared/stores/createRecordStore";
+import { createRecordStore, salvagedList } from "../../../shared/storage/createRecordStore";
 import { showToast } from "../../../shared/stores/toastStore";
 import { advanceStreak, newlyEarned, rewardsOf } from "../lib/streakRules";
 

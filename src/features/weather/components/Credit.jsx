@@ -1,6 +1,6 @@
 import { Linking } from "react-native";
-import Copy from "../../../shared/components/Copy";
-import Touch from "../../../shared/components/Touch";
+import Copy from "../../../shared/components/basics/Copy";
+import Touch from "../../../shared/components/basics/Touch";
 
 export default function Credit({ text, url }) {
   const line = (

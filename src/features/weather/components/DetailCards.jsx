@@ -1,7 +1,7 @@
 import { View } from "react-native";
-import Card from "../../../shared/components/Card";
-import Copy from "../../../shared/components/Copy";
-import Icon from "../../../shared/components/Icon";
+import Card from "../../../shared/components/basics/Card";
+import Copy from "../../../shared/components/basics/Copy";
+import Icon from "../../../shared/components/basics/Icon";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 
 function sunTimes(today, { t, time }) {

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { ScrollView, View } from "react-native";
 import Svg, { Circle, Line, Polyline } from "react-native-svg";
-import Copy from "../../../shared/components/Copy";
+import Copy from "../../../shared/components/basics/Copy";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import { useTheme } from "../../../shared/styles/ThemeProvider";
 import { conditionWords } from "../lib/describeWeather";

@@ -1,5 +1,5 @@
-import Awaiting from "../../../shared/components/Awaiting";
-import Notice from "../../../shared/components/Notice";
+import Awaiting from "../../../shared/components/dataState/Awaiting";
+import Notice from "../../../shared/components/dataState/Notice";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 
 export default function NoWeather({ weather, onChooseCity }) {

@@ -1,11 +1,11 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { MAX_PLACE_QUERY } from "../../../../contract/limits";
-import Button from "../../../shared/components/Button";
-import Copy from "../../../shared/components/Copy";
-import Field from "../../../shared/components/Field";
-import Notice from "../../../shared/components/Notice";
-import Row from "../../../shared/components/Row";
+import Button from "../../../shared/components/controls/Button";
+import Copy from "../../../shared/components/basics/Copy";
+import Field from "../../../shared/components/controls/Field";
+import Notice from "../../../shared/components/dataState/Notice";
+import Row from "../../../shared/components/controls/Row";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import { changeSettings } from "../../../shared/stores/settingsStore";
 import { switchToGps } from "../lib/locate";

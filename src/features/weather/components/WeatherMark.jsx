@@ -1,4 +1,4 @@
-import DataMark from "../../../shared/components/DataMark";
+import DataMark from "../../../shared/components/dataState/DataMark";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 
 export default function WeatherMark({ weather, reading, tone }) {

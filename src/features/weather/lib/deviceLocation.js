@@ -1,5 +1,6 @@
 import * as Location from "expo-location";
-import { MINUTE, roundCoordinate, SECOND } from "../../../../contract/limits";
+import { roundCoordinate } from "../../../../contract/coordinates";
+import { MINUTE, SECOND } from "../../../../contract/time";
 
 export const GPS_TIMEOUT_MS = 15 * SECOND;
 

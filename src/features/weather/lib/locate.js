@@ -1,4 +1,4 @@
-import { queryClient } from "../../../shared/lib/queryClient";
+import { queryClient } from "../../../shared/queries/queryClient";
 import { changeSettings, useSettings } from "../../../shared/stores/settingsStore";
 import { weatherQuery } from "../queries/weatherQuery";
 import { useLocating, usePosition } from "../stores/positionStore";

@@ -1,6 +1,6 @@
 import * as Location from "expo-location";
 import { backendCalls, setBackend } from "../../../../test/standIns/fixedBackend";
-import { queryClient } from "../../../shared/lib/queryClient";
+import { queryClient } from "../../../shared/queries/queryClient";
 import { changeSettings, useSettings } from "../../../shared/stores/settingsStore";
 import { choosePlace, usePosition } from "../stores/positionStore";
 import { followPosition, switchToGps } from "./locate";

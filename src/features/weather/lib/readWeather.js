@@ -1,4 +1,5 @@
-import { DAY, FRESH_MS, HOUR, MINUTE } from "../../../../contract/limits";
+import { FRESH_MS } from "../../../../contract/freshness";
+import { DAY, HOUR, MINUTE } from "../../../../contract/time";
 import { dateOf, deviceOffset, startOfDay } from "../../../shared/lib/wallClock";
 import { outlookOf, withPrecipitation } from "./precipitation";
 

@@ -1,5 +1,5 @@
 import { CONDITION_CODES, conditionText } from "../../../../contract/conditions";
-import { DAY, HOUR, MINUTE } from "../../../../contract/limits";
+import { DAY, HOUR, MINUTE } from "../../../../contract/time";
 import { buildSnapshot, localeOf } from "../../../../test/builders";
 import { describeWeather } from "./describeWeather";
 import { readWeather } from "./readWeather";

@@ -1,5 +1,6 @@
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
-import { MIN_PLACE_QUERY, MINUTE } from "../../../../contract/limits";
+import { MIN_PLACE_QUERY } from "../../../../contract/limits";
+import { MINUTE } from "../../../../contract/time";
 import { fetchPlaces } from "../../../shared/lib/backend";
 
 /** Each text is its own query, so a late answer cannot replace a newer one. */

@@ -1,6 +1,6 @@
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
-import { describeSource } from "../../../shared/lib/describeSource";
-import { useSavedQueries } from "../../../shared/lib/savedQueries";
+import { describeSource } from "../../../shared/queries/dataStatus";
+import { useSavedQueries } from "../../../shared/queries/savedQueries";
 import { useSettings } from "../../../shared/stores/settingsStore";
 import { followPosition } from "../lib/locate";
 import { OBSERVED_FOR_MS } from "../lib/readWeather";

@@ -1,5 +1,5 @@
-import { FRESH_MS } from "../../../../contract/limits";
-import { weatherSnapshot } from "../../../../contract/records";
+import { FRESH_MS } from "../../../../contract/freshness";
+import { weatherSnapshot } from "../../../../contract/records/weather";
 import { fetchWeather } from "../../../shared/lib/backend";
 import { useSettings } from "../../../shared/stores/settingsStore";
 

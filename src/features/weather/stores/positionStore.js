@@ -1,7 +1,7 @@
 import * as v from "valibot";
 import { create } from "zustand";
-import { coordinates } from "../../../../contract/records";
-import { createRecordStore } from "../../../shared/stores/createRecordStore";
+import { coordinates } from "../../../../contract/records/fields";
+import { createRecordStore } from "../../../shared/storage/createRecordStore";
 
 /** The last GPS position, already rounded. Null once permission is refused. */
 export const usePosition = createRecordStore("position", {

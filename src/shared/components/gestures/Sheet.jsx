@@ -4,8 +4,8 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useLocale } from "../../i18n/LocaleProvider";
 import { ThemeSurface } from "../../styles/ThemeProvider";
-import Header from "../Header";
-import IconButton from "../IconButton";
+import Header from "../layout/Header";
+import IconButton from "../controls/IconButton";
 
 const SNAP_POINTS = ["88%"];
 

@@ -1,0 +1,195 @@
+import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { act, fireEvent, render, screen, within } from "@testing-library/react-native";
+import { PixelRatio, Platform, RefreshControl } from "react-native";
+import App from "./App";
+import { notifier } from "../features/notifications/lib/device/notifier";
+import { useSettings } from "../shared/stores/settingsStore";
+import { loadPhoneStyles, styleWarnings } from "../../test/phoneStyles";
+import { backendCalls, setBackend } from "../../test/standIns/fixedBackend";
+
+jest.mock("expo-location", () => ({
+  getForegroundPermissionsAsync: async () => ({ status: "denied" }),
+  requestForegroundPermissionsAsync: async () => ({ status: "denied" }),
+}));
+jest.mock("expo-background-fetch", () => ({ registerTaskAsync() {}, unregisterTaskAsync() {} }));
+jest.mock("react-native-webview", () => ({ WebView: require("react-native").View }));
+jest.mock("../features/notifications/lib/device/notifier", () => ({
+  notifier: require("../features/notifications/lib/device/memoryNotifier").createMemoryNotifier(),
+}));
+
+const settle = () => act(() => jest.advanceTimersByTimeAsync(1000));
+const button = (name) => screen.getByRole("button", { name });
+async function press(element) {
+  // Awaited, since a sheet suspends while its code loads.
+  await act(async () => fireEvent.press(element));
+  await settle();
+}
+async function type(label, text) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await settle();
+}
+async function launch() {
+  render(<App />);
+  await settle();
+  await settle();
+}
+const openTab = (name) => press(screen.getByTestId(`tab-${name}`));
+
+beforeAll(() => jest.useFakeTimers({ now: Date.parse("2027-03-03T09:00:00Z") }));
+beforeAll(loadPhoneStyles);
+beforeEach(() => setBackend());
+// A class that a phone cannot draw is only a warning there.
+afterEach(() => expect([...styleWarnings]).toEqual([]));
+
+// One reader's story: each test reopens the app as the one before left it.
+
+test("setup leads to a briefing, with location refused and a time picked", async () => {
+  await launch();
+  await press(screen.getByTestId("setup-next"));
+  await press(screen.getByTestId("setup-use-location"));
+  expect(screen.getByText(/Location access is off/)).toBeOnTheScreen();
+  await type("City", "Ber");
+  await press(screen.getByText("Berlin"));
+  await press(screen.getByTestId("setup-next"));
+
+  const picked = new Date(2026, 0, 15, 6, 45);
+  if (Platform.OS === "android") {
+    DateTimePickerAndroid.open.mockImplementation(({ onValueChange }) => onValueChange({}, picked));
+    await press(button(/Notify me at/));
+  } else {
+    fireEvent(screen.getByLabelText("Notify me at"), "valueChange", {}, picked);
+  }
+  await press(screen.getByTestId("setup-finish"));
+  await settle();
+
+  expect(useSettings.getState()).toMatchObject({ notifyTime: "06:45", onboarded: true });
+  expect(await notifier.pending()).toContainEqual(
+    expect.objectContaining({ date: "2027-03-05", time: "06:45" }),
+  );
+  expect(screen.getByTestId("briefing-outfit")).toHaveTextContent(/Jacket and umbrella/);
+  expect(screen.getByTestId("briefing-markets")).toHaveTextContent(/BTC.*ETH.*SOL/);
+  expect(screen.getByTestId("briefing-news")).toHaveTextContent(/Story 1/);
+  expect(screen.getByLabelText(/Today's outfit.*jacket and umbrella/)).toBeOnTheScreen();
+});
+
+test("pulling the Briefing reloads everything, and a failure keeps what is there", async () => {
+  await launch();
+  setBackend({ all: { fail: 404 } });
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), "refresh");
+  await settle();
+  expect(new Set(backendCalls.map(([route]) => route))).toEqual(
+    new Set(["config", "weather", "quotes", "feed"]),
+  );
+  expect(screen.getByText(/^Offline · updated/)).toBeOnTheScreen();
+  expect(screen.getByTestId("briefing-outfit")).toHaveTextContent(/Jacket/);
+});
+
+test("classes become the theme's styles, and follow a change of appearance", async () => {
+  await launch();
+  const headline = () => screen.getByText("Jacket and umbrella");
+  expect(headline()).toHaveStyle({
+    color: "#282424",
+    fontFamily: "PretendardBold",
+    fontSize: 24,
+    lineHeight: 30,
+  });
+  await act(() => useSettings.setState({ appearance: "dark" }));
+  await settle();
+  expect(headline()).toHaveStyle({ color: "#F4F1EF" });
+  expect(screen.getByTestId("tab-news")).toHaveStyle({ height: 56, minWidth: 44 });
+});
+
+test("the why sheet explains the outfit", async () => {
+  await launch();
+  await press(screen.getByTestId("briefing-outfit"));
+  expect(screen.getByText("Feels like 5° now")).toBeOnTheScreen();
+});
+
+test("the Weather tab speaks its chart and opens the city search", async () => {
+  await launch();
+  await openTab("weather");
+  expect(
+    within(screen.getByTestId("weather-hours")).getAllByLabelText(
+      /7°, light rain, 60% chance of rain/,
+    ),
+  ).toHaveLength(12);
+  expect(screen.getByLabelText(/^Tomorrow, overcast, from 3° to 9°/)).toBeOnTheScreen();
+  await press(button(/Choose city/));
+  expect(screen.getByLabelText("City")).toBeOnTheScreen();
+});
+
+test("the room for a figure grows with the system's text size", async () => {
+  const fontScale = jest.spyOn(PixelRatio, "getFontScale").mockReturnValue(1.5);
+  await launch();
+  await openTab("weather");
+  const [low] = within(screen.getByTestId("weather-days")).getAllByText("3°");
+  expect(low).toHaveStyle({ width: 51 });
+  expect(
+    screen
+      .getByLabelText(/^Today, /)
+      .children.at(-1)
+      .findByType("View"),
+  ).toHaveStyle({ flexBasis: 168 });
+  expect(within(screen.getByTestId("weather-hours")).getAllByRole("img")[0]).toHaveStyle({
+    width: 31.5,
+  });
+  fontScale.mockRestore();
+});
+
+test("the Markets tab lists prices and edits the list", async () => {
+  await launch();
+  await openTab("markets");
+  expect(screen.getAllByTestId("asset")[0]).toHaveTextContent("BTCBitcoin$64,000+2.1%");
+  await press(button("Edit assets"));
+  await press(button("Move Bitcoin down"));
+  await press(button("Close"));
+  expect(screen.getAllByTestId("asset")[0]).toHaveTextContent(/^ETH/);
+});
+
+test("an article opens in a browser that takes only web addresses", async () => {
+  await launch();
+  await openTab("news");
+  await press(screen.getAllByTestId("article")[0]);
+  const browser = screen.getByTestId("article-browser");
+  const allows = (url) => browser.props.onShouldStartLoadWithRequest({ url });
+  expect(["https://site.example/", "tel:123", "intent://x", "file:///x"].map(allows)).toEqual([
+    true,
+    false,
+    false,
+    false,
+  ]);
+  fireEvent(browser, "loadProgress", { nativeEvent: { progress: 0.5 } });
+  expect(screen.getByRole("progressbar")).toHaveAccessibilityValue({ now: 50 });
+  await press(button("Close"));
+  expect(screen.queryByTestId("article-browser")).toBeNull();
+});
+
+test("the feed manager tells a page and a silent feed from a good one", async () => {
+  await launch();
+  await openTab("settings");
+  await press(button("Manage feeds"));
+  await type("Feed URL", "site.example/rss");
+
+  setBackend({ feed: { fail: "html" } });
+  await press(button("Add feed"));
+  expect(screen.getByText("This link is not a news feed")).toBeOnTheScreen();
+
+  setBackend({ feed: { delayMs: 60_000 } });
+  await press(button("Add feed"));
+  await act(() => jest.advanceTimersByTimeAsync(10_000));
+  expect(screen.getByText("Feed did not respond")).toBeOnTheScreen();
+
+  setBackend();
+  await press(button("Add feed"));
+  await press(button("Save"));
+  expect(screen.getByRole("switch", { name: "Fixed Gazette" })).toBeChecked();
+});
+
+test("Settings switches the language at once", async () => {
+  await launch();
+  await openTab("settings");
+  await press(screen.getByRole("radio", { name: "Русский" }));
+  expect(screen.getByText("Любимые темы")).toBeOnTheScreen();
+  await openTab("briefing");
+  expect(screen.getByTestId("briefing-outfit")).toHaveTextContent(/Куртка и зонт/);
+});

@@ -1,0 +1,62 @@
+import { capitalise } from "../../../../shared/i18n/createLocale";
+import { findingTime, outfitHeadline } from "../../../outfit/lib/describeOutfit";
+import { conditionWords } from "../../../weather/lib/describeWeather";
+
+/** About what a locked phone shows of a line. */
+export const LINE_LENGTH = 40;
+
+const line = (...parts) => parts.filter(Boolean).join(" · ");
+
+/** "rain from 17:00": the most important thing that the day still holds. */
+function dayNote([finding], locale) {
+  if (!finding) return null;
+  const { kind, hour, until, feelsLikeC } = finding;
+  return locale.t(`notifications.note.${kind}`, {
+    // Of a spell that is still ahead, there is room only for the start.
+    when: findingTime({ hour, until: hour.isNow ? until : null }, locale),
+    hour: locale.hour(hour.wall),
+    temp: finding.band && locale.temp(feelsLikeC),
+  });
+}
+
+/** The screen's own words where they fit, else shorter ones: no item may fall past the cut. */
+function outfitTitle(advice, locale) {
+  const note = dayNote(advice.findings, locale);
+  const full = outfitHeadline(advice, locale);
+  const names = [advice.band.id, ...advice.items].map((id) =>
+    locale.t(`notifications.short.${id}`),
+  );
+  const short = capitalise(names.join(", "));
+  const fits = (text) => text.length <= LINE_LENGTH;
+  const wholeLine = [full, short].map((outfit) => line(outfit, note)).find(fits);
+  return wholeLine ?? line(fits(full) ? full : short, note);
+}
+
+const weatherPart = ({ current }, { temp, language }) =>
+  [temp(current.tempC), conditionWords(current, language)].filter(Boolean).join(", ");
+
+export const plainText = ({ t }) => ({
+  title: t("notifications.ready"),
+  body: t("notifications.tapToOpen"),
+  hasFigures: false,
+});
+
+/** A briefing as `{title, body, hasFigures}`. */
+export function notificationText({ reading, advice, movers, headlines, newStories }, locale) {
+  const { t, change } = locale;
+  const [mover] = movers;
+  const figures = line(
+    reading && weatherPart(reading, locale),
+    mover && `${mover.symbol} ${change(mover.quote.change24hPct)}`,
+    newStories && t("notifications.newStories", { count: newStories }),
+  );
+  if (!figures) return plainText(locale);
+
+  const shown = [reading, mover?.quote, ...(newStories ? headlines : [])];
+  return {
+    title: advice ? outfitTitle(advice, locale) : t("notifications.ready"),
+    // The mark leads, so that no cut can pass a sample off as real.
+    body: line(shown.some((part) => part?.sample) && t("common.sample"), figures),
+    hasFigures: true,
+  };
+}

@@ -1,0 +1,27 @@
+import { memo } from "react";
+import Svg, { Path } from "react-native-svg";
+import { useTheme } from "../../styles/ThemeProvider";
+import AfterLaunch from "../layout/AfterLaunch";
+import { ICON_PATHS } from "./iconPaths";
+
+const STROKE = { strokeWidth: 1.8, strokeLinecap: "round", strokeLinejoin: "round" };
+
+function Drawing({ name, size, tone = "ink", colour, filled = false }) {
+  const { palette } = useTheme();
+  const ink = colour ?? palette[tone];
+  const [shape, detail] = [ICON_PATHS[name]].flat();
+  return (
+    <Svg width={size} height={size} viewBox="0 0 24 24" style={{ flexShrink: 0 }} aria-hidden>
+      <Path d={shape} stroke={ink} fill={filled ? ink : "none"} {...STROKE} />
+      {detail && <Path d={detail} stroke={filled ? palette.page : ink} fill="none" {...STROKE} />}
+    </Svg>
+  );
+}
+
+const Icon = ({ size = 24, ...rest }) => (
+  <AfterLaunch width={size} height={size}>
+    <Drawing size={size} {...rest} />
+  </AfterLaunch>
+);
+
+export default memo(Icon);

@@ -1,0 +1,42 @@
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import dayjs from "dayjs";
+import { Platform } from "react-native";
+import { useLocale } from "../../i18n/LocaleProvider";
+import { timeOfDay } from "../../lib/wallClock";
+import { useTheme } from "../../styles/ThemeProvider";
+import Copy from "../basics/Copy";
+import Touch from "../basics/Touch";
+
+/** The system's picker for an "HH:mm" value. */
+export default function TimePicker({ label, value, onChange }) {
+  const { time, uses24Hours } = useLocale();
+  const { palette, scheme } = useTheme();
+  const picker = {
+    mode: "time",
+    // A fixed day without a clock change, on which every time exists.
+    value: dayjs(`2026-01-15T${value}`).toDate(),
+    onValueChange: (_event, date) => onChange(dayjs(date).format("HH:mm")),
+  };
+
+  if (Platform.OS === "ios") {
+    return (
+      <DateTimePicker
+        {...picker}
+        display="compact"
+        themeVariant={scheme}
+        accentColor={palette.accent}
+        accessibilityLabel={label}
+      />
+    );
+  }
+  const shown = time(timeOfDay(value));
+  return (
+    <Touch
+      aria-label={`${label}, ${shown}`}
+      onPress={() => DateTimePickerAndroid.open({ ...picker, is24Hour: uses24Hours })}
+      className="justify-center rounded-thumb bg-fill px-3"
+    >
+      <Copy variant="heading">{shown}</Copy>
+    </Touch>
+  );
+}

@@ -1,0 +1,18 @@
+import { View } from "react-native";
+import { useLocale } from "../../i18n/LocaleProvider";
+import Notice from "./Notice";
+
+/** Stands where a source has nothing to show: still bars while it loads, else the retry card. */
+export default function Awaiting({ source, failure }) {
+  const { t } = useLocale();
+  if (!source.isLoading) {
+    return <Notice message={failure} action={t("common.retry")} onPress={() => source.refresh()} />;
+  }
+  return (
+    <View role="progressbar" aria-label={t("common.loading")} className="gap-3 py-2">
+      <View className="h-5 w-3/4 rounded-full bg-fill" />
+      <View className="h-5 rounded-full bg-fill" />
+      <View className="h-5 w-1/2 rounded-full bg-fill" />
+    </View>
+  );
+}

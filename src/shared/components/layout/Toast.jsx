@@ -1,0 +1,55 @@
+import { useEffect } from "react";
+import { AccessibilityInfo, Platform, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useLocale } from "../../i18n/LocaleProvider";
+import { hideToast, useToast } from "../../stores/toastStore";
+import Copy from "../basics/Copy";
+import Touch from "../basics/Touch";
+
+const SHOWN_MS = 5000;
+const ABOVE_TAB_BAR = 72;
+
+export default function Toast() {
+  const { t } = useLocale();
+  const { bottom } = useSafeAreaInsets();
+  const toast = useToast((state) => state.toast);
+  const message = toast && t(toast.key, toast.values?.(t));
+
+  useEffect(() => {
+    if (!toast) return;
+    // iOS has no live regions.
+    if (Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(message);
+    const timer = setTimeout(hideToast, SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [toast, message]);
+
+  return (
+    <View
+      aria-live="polite"
+      pointerEvents={toast?.action ? "box-none" : "none"}
+      className="absolute inset-x-margin items-center"
+      style={{ bottom: bottom + ABOVE_TAB_BAR }}
+    >
+      {toast && (
+        <View className="min-h-11 max-w-full flex-row items-center gap-4 rounded-chip bg-ink px-5">
+          <Copy variant="small" tone="page" className="shrink py-2.5">
+            {message}
+          </Copy>
+          {toast.action && (
+            <Touch
+              className="justify-center"
+              onPress={() => {
+                hideToast();
+                toast.action.run();
+              }}
+            >
+              <Copy variant="label" tone="page" className="underline">
+                {t(toast.action.key)}
+              </Copy>
+            </Touch>
+          )}
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,18 @@
+import { QueryCache, QueryClient } from "@tanstack/react-query";
+import { writeCached } from "../storage/cacheStorage";
+
+/** A query with `meta.schema` is kept on the device; see savedQueries.js for the way back. */
+export const queryClient = new QueryClient({
+  queryCache: new QueryCache({
+    onSuccess: (data, query) => query.meta?.schema && writeCached(query.queryKey, data),
+  }),
+  defaultOptions: {
+    queries: {
+      // Failing at once shows the offline bar or a retry card; a paused query would show neither.
+      networkMode: "always",
+      retry: false,
+      refetchOnReconnect: true,
+      gcTime: Infinity,
+    },
+  },
+});
