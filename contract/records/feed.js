@@ -10,6 +10,8 @@ export const feedItem = v.object({
 });
 
 export const feedAnswer = v.object({
+  // Where redirects led, without any password: for telling feeds apart, not for fetching.
+  url: unknownOr(webUrl),
   title: v.string(),
   items: listOf(feedItem, MAX_ARTICLES),
   sample: flag,
