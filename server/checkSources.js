@@ -20,7 +20,7 @@ function asFailure(error) {
 await runCommand(HELP, async () => {
   const settings = readSettings(process.env);
   const config = await readConfig(settings.configFile);
-  const feedReader = createFeedReader(settings.feedAllowHosts);
+  const feedReader = createFeedReader(settings);
   const waiting = sourceChecks({ settings, config, feedReader }).values();
   const counts = { ok: 0, warn: 0, FAIL: 0 };
 

@@ -2,6 +2,7 @@ const STATUS_BY_CODE = {
   bad_query: 400,
   not_found: 404,
   not_a_feed: 422,
+  not_a_picture: 422,
   address_refused: 422,
   feed_over_limit: 422,
   feed_unavailable: 422,
@@ -12,20 +13,39 @@ const STATUS_BY_CODE = {
   source_timed_out: 504,
 };
 
-/** A failure whose message is safe to send and to log: it quotes no request, answer or key. */
+/**
+ * A failure whose message is safe to send and to log: it quotes no request, answer or key.
+ * `details` are further fields of the answer.
+ */
 export class ApiError extends Error {
-  constructor(code, message) {
+  constructor(code, message, details) {
     super(message);
     this.code = code;
     this.statusCode = STATUS_BY_CODE[code];
+    this.details = details;
   }
 }
 
-/** A source as a whole is down or overloaded, whatever it was asked for. */
-export class SourceDownError extends ApiError {
-  constructor(code, message, retryAfterMs) {
-    super(code, message);
-    this.retryAfterMs = retryAfterMs;
+export class TooManyRequestsError extends ApiError {
+  constructor(message, seconds) {
+    super("too_many_requests", `${message} Try again in ${seconds} s.`);
+    this.headers = { "retry-after": seconds };
+  }
+}
+
+/** A source has asked to be left alone, whatever it was asked for. */
+export class PauseRequestedError extends ApiError {
+  /** `retryAfter` is the header as it came, if there was one. */
+  constructor(message, retryAfter) {
+    super("source_failed", message);
+    this.retryAfter = retryAfter;
+  }
+}
+
+/** The backend chose not to ask a source, so this says nothing about what was wanted from it. */
+export class NotAskedError extends ApiError {
+  constructor(message) {
+    super("source_failed", message);
   }
 }
 

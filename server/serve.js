@@ -6,14 +6,16 @@ import { whereItFailed } from "./errors.js";
 import { startServer } from "./start.js";
 
 const ENVIRONMENT_HELP = `Environment:
-  PORT               Port to listen on (8080; 0 picks a free one)
-  HOST               Address to listen on (127.0.0.1; 0.0.0.0 lets phones in)
-  WEATHER_URL        Base address of a server with the Open-Meteo forecast format
-  CONFIG_FILE        JSON file with feeds, assets, rewards, ad frequency and quoteSource
-  FEED_ALLOW_HOSTS   Private hosts that feeds may be read from, with commas (none)
-  RATE_LIMIT         Requests a minute per client (600)
-  TRUST_PROXY        Proxies in front: true, their number, or their addresses (false)
-  SOURCE_TIMEOUT_MS  How long a source may take (9000, which is also the most)
+  PORT                 Port to listen on (8080; 0 picks a free one)
+  HOST                 Address to listen on (127.0.0.1; 0.0.0.0 lets phones in)
+  WEATHER_URL          Base address of a server with the Open-Meteo forecast format
+  WEATHER_CONCURRENCY  Most calls to that server at one moment (64)
+  CONTACT              Your email or web address, which publishers see in the User-Agent
+  CONFIG_FILE          JSON file with feeds, assets, rewards, ad frequency and quoteSource
+  FEED_ALLOW_HOSTS     Private hosts that feeds may be read from, with commas (none)
+  RATE_LIMIT           Requests a minute per client (600)
+  TRUST_PROXY          Proxies in front: true, their number, or their addresses (false)
+  SOURCE_TIMEOUT_MS    How long a source may take (9000, which is also the most)
 
 docs/operator.md has the details.`;
 

@@ -7,6 +7,9 @@ import { SetupError } from "./errors.js";
 // The app gives up at REQUEST_TIMEOUT_MS, and must have its answer before that.
 const MAX_SOURCE_TIMEOUT_MS = REQUEST_TIMEOUT_MS - SECOND;
 
+// It goes between the parentheses of a header.
+const CONTACT = /^(?=[!-'*-~]+$)(?:https?:\/\/.+|[^@]+@[^@]+)$/i;
+
 const wholeNumber = (min, max) =>
   v.config(v.pipe(v.string(), v.digits(), v.transform(Number), v.minValue(min), v.maxValue(max)), {
     message: `must be a whole number from ${min} to ${max}`,
@@ -42,6 +45,10 @@ const environment = v.object({
   PORT: v.optional(wholeNumber(0, 65535), "8080"),
   HOST: v.optional(v.string(), "127.0.0.1"),
   WEATHER_URL: v.optional(v.pipe(v.string(), v.check(isWebAddress, "must be an http(s) address"))),
+  WEATHER_CONCURRENCY: v.optional(wholeNumber(1, 1024), "64"),
+  CONTACT: v.optional(
+    v.pipe(v.string(), v.regex(CONTACT, "must be an email or http(s) address, in ASCII")),
+  ),
   CONFIG_FILE: v.optional(v.string()),
   FEED_ALLOW_HOSTS: v.pipe(
     v.optional(v.string(), ""),
@@ -71,6 +78,8 @@ export function readSettings(env) {
     port: output.PORT,
     host: output.HOST,
     weatherUrl: output.WEATHER_URL,
+    weatherConcurrency: output.WEATHER_CONCURRENCY,
+    contact: output.CONTACT,
     configFile: output.CONFIG_FILE,
     feedAllowHosts: output.FEED_ALLOW_HOSTS,
     rateLimit: output.RATE_LIMIT,

@@ -36,7 +36,7 @@ async function checkQuotes({ quoteSource, remote }, signal) {
 }
 
 async function checkFeed(feedReader, url, signal) {
-  const { title, items } = await feedReader.read(url, signal);
+  const { title, items } = (await feedReader.readListed(url, { signal })).feed;
   const age = Date.now() - Date.parse(items[0].publishedAt);
   if (age > MAX_ARTICLE_AGE_MS) {
     const text = `Its newest item is ${Math.floor(age / DAY)} days old, so the app shows none.`;

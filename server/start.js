@@ -1,7 +1,7 @@
 import { isIPv6 } from "node:net";
 import { fileURLToPath } from "node:url";
 import { watchConfig } from "./config/configFile.js";
-import { ApiError, SetupError } from "./errors.js";
+import { SetupError } from "./errors.js";
 import { createFeedReader } from "./feeds/feedReader.js";
 import { createAnswerCache } from "./http/answerCache.js";
 import { createApp } from "./http/app.js";
@@ -9,6 +9,7 @@ import { gracefulClose } from "./http/gracefulClose.js";
 import { loadGazetteer } from "./places/gazetteer.js";
 import { startSampleSources } from "./samples/sampleSources.js";
 import { readSettings } from "./settings.js";
+import { createFailureLog } from "./sources/failureLog.js";
 
 const WEB_BUILD = fileURLToPath(new URL("../dist", import.meta.url));
 const LISTEN_ADVICE = { EADDRINUSE: "the port is taken; set PORT to another" };
@@ -41,8 +42,8 @@ export async function startServer({
   const config = await watchConfig(settings.configFile, { log, onChange: answers.clear });
   const withNews = useSamples && !settings.weatherUrl && !settings.configFile;
   const samples = useSamples ? await startSampleSources({ now, withNews }) : null;
-  const feedReader = createFeedReader(settings.feedAllowHosts);
-  const logFailure = (error) => error instanceof ApiError && log(error.message);
+  const feedReader = createFeedReader(settings);
+  const logFailure = createFailureLog(log, now);
   const gazetteer = loadGazetteer();
 
   const context = {

@@ -1,5 +1,5 @@
 import { Parser } from "htmlparser2";
-import { ApiError } from "../errors.js";
+import { refusal } from "../publishers/refusal.js";
 import { MAX_NESTING } from "./limits.js";
 
 const CDATA_OR_STRAY_BRACKET = /<!\[CDATA\[[\s\S]*?(?:\]\]>|$)|<(?![a-z_/!?])/gi;
@@ -21,7 +21,7 @@ export function balanceXml(xml) {
     onopentag(name, attributes) {
       depth += 1;
       if (depth > MAX_NESTING) {
-        throw new ApiError("feed_over_limit", `The feed nests over ${MAX_NESTING} elements deep.`);
+        throw refusal("too_large", `The feed nests over ${MAX_NESTING} elements deep.`);
       }
       parts.push(`<${name}${Object.entries(attributes).map(attributeText).join("")}>`);
     },

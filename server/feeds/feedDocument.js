@@ -1,5 +1,5 @@
 import { parseAtomFeed, parseRdfFeed, parseRssFeed } from "feedsmith";
-import { ApiError } from "../errors.js";
+import { refusal } from "../publishers/refusal.js";
 import { balanceXml } from "./balanceXml.js";
 
 const PARSERS = { rss: parseRssFeed, rdf: parseRdfFeed, feed: parseAtomFeed };
@@ -9,7 +9,7 @@ const COMMENT_OR_ROOT = /<!--[\s\S]*?(?:-->|$)|<(?:\w+:)?(rss|rdf|feed|html)[\s>
 const ENTITY_MADE_OF_ENTITIES = /<!ENTITY\s[^<>]*&(?!(?:amp|lt|gt|quot|apos);)[a-z_][\w.-]*;/i;
 const ITEM_END = /<\/(?:\w+:)?(?:item|entry)\s*>/gi;
 
-export const notAFeed = (reason) => new ApiError("not_a_feed", `Not a news feed: ${reason}.`);
+export const notAFeed = (reason) => refusal("not_a_feed", `Not a news feed: ${reason}.`);
 
 function findRoot(text) {
   for (const { 1: name, index } of text.slice(0, MAX_PROLOGUE).matchAll(COMMENT_OR_ROOT)) {
@@ -32,7 +32,7 @@ function tryParse(parse, xml) {
 export function parseFeedDocument(text) {
   const { parse, start } = findRoot(text);
   if (ENTITY_MADE_OF_ENTITIES.test(text.slice(0, start))) {
-    throw new ApiError("feed_over_limit", "The feed defines entities made of other entities.");
+    throw refusal("too_large", "The feed defines entities made of other entities.");
   }
   // Without the prologue there is no DTD, so no entity is ever expanded or fetched.
   const xml = text.slice(start);

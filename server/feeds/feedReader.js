@@ -1,67 +1,55 @@
-import { ApiError } from "../errors.js";
-import { download } from "../sources/download.js";
-import { MAX_BYTES_IN_FLIGHT, MAX_FEED_BYTES, MAX_REDIRECTS } from "./limits.js";
+import { createIntake } from "../publishers/intake.js";
+import { createPublisherRequest } from "../publishers/publisherRequest.js";
+import { MAX_FEED_BYTES } from "./limits.js";
 import { createParserPool } from "./parserPool.js";
-import { publicAgents } from "./publicAgents.js";
+import { webLink } from "./webLink.js";
 
 const ACCEPT = "application/rss+xml, application/atom+xml, application/xml;q=0.9, */*;q=0.5";
-// These say "not now" rather than "no such feed".
-const PASSING_STATUSES = [408, 429];
 
-function explain({ status, errorCode }) {
-  if (status < 500 && !PASSING_STATUSES.includes(status)) {
-    return new ApiError("feed_unavailable", `The feed's publisher answered with status ${status}.`);
-  }
-  if (errorCode === "ERR_FR_TOO_MANY_REDIRECTS") {
-    return new ApiError("feed_over_limit", `The feed redirects more than ${MAX_REDIRECTS} times.`);
-  }
-  if (errorCode === "ERR_FR_REDIRECTION_FAILURE") {
-    return new ApiError("address_refused", "The feed redirects to an address that is not http(s).");
-  }
-  return undefined;
+/** The headers that ask whether an answer has changed, if it allows the question. */
+function conditionsOf({ etag, "last-modified": lastModified }) {
+  if (!etag && !lastModified) return undefined;
+  return { "If-None-Match": etag, "If-Modified-Since": lastModified };
 }
 
-const publisher = (allowedHosts) => ({
-  name: "The feed's publisher",
-  maxBytes: MAX_FEED_BYTES,
-  overLimitCode: "feed_over_limit",
-  request: {
-    ...publicAgents(allowedHosts),
-    maxRedirects: MAX_REDIRECTS,
-    headers: { Accept: ACCEPT },
-  },
-  explain,
-});
+/** Queues and parser threads that no other lane shares. */
+function createLane(threads) {
+  const pool = createParserPool(threads);
+  const take = createIntake({ digesters: threads });
 
-/** Downloads and parses the feeds that strangers name. */
-export function createFeedReader(allowedHosts) {
-  const pool = createParserPool();
-  const anyPublisher = publisher(allowedHosts);
-  const ownPublisher = publisher(["127.0.0.1"]);
-  let bytesInFlight = 0;
-
-  async function readFrom(source, url, signal) {
-    let held = 0;
-    function hold(size) {
-      held += size;
-      bytesInFlight += size;
-      if (bytesInFlight > MAX_BYTES_IN_FLIGHT) {
-        throw new ApiError("source_failed", "Too many large feeds are being read. Try again soon.");
-      }
-    }
-    try {
-      const { bytes, contentType, finalUrl } = await download(url, source, signal, hold);
-      const charset = /charset=["']?([\w-]+)/i.exec(contentType)?.[1];
-      return await pool.parse({ bytes, charset, url: finalUrl }, signal);
-    } finally {
-      bytesInFlight -= held;
-    }
+  async function read(describe, url, { client = url, signal, previous }) {
+    const { conditions } = previous ?? {};
+    const source = describe({ accept: ACCEPT, maxBytes: MAX_FEED_BYTES, conditions });
+    const answer = await take(url, { source, client, signal }, async (downloaded) => {
+      const { bytes, isUnchanged, headers, finalUrl } = downloaded;
+      const address = webLink(finalUrl) ?? webLink(url);
+      if (isUnchanged) return address === previous.feed.url ? previous : null;
+      const charset = /charset=["']?([\w-]+)/i.exec(headers["content-type"])?.[1];
+      const feed = await pool.parse({ bytes, charset, url: address }, signal);
+      return { feed: { url: address, ...feed }, conditions: conditionsOf(headers) };
+    });
+    // "Unchanged" was said of another document: the redirect now leads elsewhere.
+    return answer ?? read(describe, url, { client, signal });
   }
 
+  return { read, close: pool.close };
+}
+
+/**
+ * Downloads and parses feeds, as `{feed, conditions}`. Given the `previous` result, a publisher
+ * may answer that nothing has changed.
+ */
+export function createFeedReader(settings) {
+  const anyPublisher = createPublisherRequest(settings);
+  const samplePublisher = createPublisherRequest({ feedAllowHosts: ["127.0.0.1"] });
+  const listed = createLane(1);
+  // With two threads, one reader's slow feed holds up no other reader's.
+  const own = createLane(2);
   return {
-    read: (url, signal) => readFrom(anyPublisher, url, signal),
+    readListed: (url, options) => listed.read(anyPublisher, url, options),
+    readOwn: (url, options) => own.read(anyPublisher, url, options),
     /** Only for addresses that the backend itself made for its sample server. */
-    readSample: (url, signal) => readFrom(ownPublisher, url, signal),
-    close: pool.close,
+    readSample: (url, options) => listed.read(samplePublisher, url, options),
+    close: () => Promise.all([listed.close(), own.close()]),
   };
 }

@@ -1,13 +1,12 @@
-import { decodeBuffer } from "encoding-sniffer";
 import { MAX_ARTICLES, MAX_TITLE_LENGTH } from "../../contract/limits.js";
 import { parseFeedDate } from "./feedDate.js";
 import { notAFeed, parseFeedDocument } from "./feedDocument.js";
+import { decodeFeed, refuseUnreadable } from "./feedText.js";
+import { findThumbnail } from "./findThumbnail.js";
 import { htmlToText, tidyLine, titleToText } from "./plainText.js";
-import { findThumbnail } from "./thumbnail.js";
 import { baseInside, webLink } from "./webLink.js";
 
 const MAX_EXCERPT_LENGTH = 100;
-const WHITE_SPACE = [0x09, 0x0a, 0x0d, 0x20];
 const ABSOLUTE = /^https?:\/\//i;
 
 // RSS gives a text as a string, and Atom as {value, type}.
@@ -79,13 +78,9 @@ function readItem({ item, time }, feedBase, siteLink) {
   };
 }
 
-// Publishers' templates put blank lines before the XML declaration, which must come first.
-const trimStart = (bytes) => bytes.subarray(bytes.findIndex((byte) => !WHITE_SPACE.includes(byte)));
-
 /** A feed's bytes as `{title, items}`: the newest items, then undated ones in their own order. */
 export function parseFeed({ bytes, charset, url }) {
-  const encoding = { transportLayerEncodingLabel: charset, defaultEncoding: "utf-8" };
-  const { feed, items: written } = parseFeedDocument(decodeBuffer(trimStart(bytes), encoding));
+  const { feed, items: written } = parseFeedDocument(decodeFeed(bytes, charset));
   if (written.length === 0) throw notAFeed("it has no items");
   const base = baseInside(feed, url);
   const siteLink = webLink(pageLinks(feed).find(Boolean), base) ?? webLink(url);
@@ -99,5 +94,6 @@ export function parseFeed({ bytes, charset, url }) {
     if (item && items.push(item) === MAX_ARTICLES) break;
   }
   if (items.length === 0) throw notAFeed("none of its items has a web link");
+  refuseUnreadable(items.map(({ title }) => title));
   return { title: readTitle(feed) || new URL(url).hostname, items };
 }

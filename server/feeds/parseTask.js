@@ -7,6 +7,6 @@ export function parseTask(task) {
     return { feed: parseFeed(task) };
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
-    return { refusal: { code: error.code, message: error.message } };
+    return { refused: [error.details.cause, error.message] };
   }
 }

@@ -16,10 +16,10 @@ function describe(error) {
 }
 
 export const createErrorHandler = (log) => (error, request, reply) => {
-  const { statusCode, code, message } = describe(error);
+  const { statusCode, code, message, details, headers } = describe(error);
   if (statusCode === 500) log(whereItFailed(error));
   reply
     .code(statusCode)
-    .headers({ ...API_HEADERS, "cache-control": "no-store" })
-    .send({ code, message });
+    .headers({ ...API_HEADERS, ...headers, "cache-control": "no-store" })
+    .send({ code, message, ...details });
 };

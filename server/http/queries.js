@@ -38,6 +38,13 @@ const PARAMETERS = {
     ),
     `1 to ${MAX_CATALOGUE_ASSETS} asset symbols with commas between them, such as BTC,ETH`,
   ],
+  fresh: [
+    v.pipe(
+      v.optional(v.picklist(["0", "1"])),
+      v.transform((text) => text === "1"),
+    ),
+    "0 or 1",
+  ],
   url: [
     v.pipe(
       v.string(),

@@ -1,26 +1,28 @@
 import { create as createClient } from "axios";
-import { SECOND } from "../../contract/time.js";
-import { ApiError, SourceDownError } from "../errors.js";
+import { ApiError, PauseRequestedError } from "../errors.js";
 import { MEGABYTE } from "./units.js";
+
+export const PRODUCT = "DailyBriefing/1.0";
+const NOT_MODIFIED = 304;
+const TOO_MANY_REQUESTS = 429;
 
 const client = createClient({
   responseType: "stream",
   validateStatus: null,
   // A proxy would connect on our behalf, past the check for private addresses.
   proxy: false,
-  headers: { "User-Agent": "DailyBriefing/1.0" },
+  headers: { "User-Agent": PRODUCT },
 });
 
+const failed = (message) => new ApiError("source_failed", message);
 export const timedOut = (name) =>
-  new SourceDownError("source_timed_out", `${name} did not answer in time.`);
+  new ApiError("source_timed_out", `${name} did not answer in time.`);
 
-function statusFailure(name, { status, headers }) {
+function statusFailure(name, { status, headers: { "retry-after": retryAfter } }) {
   const message = `${name} answered with status ${status}.`;
-  if (status < 500 && status !== 429) return new ApiError("source_failed", message);
-  const requestedMs = Number(headers["retry-after"]) * SECOND;
   // A 429 asks for a pause even when it names none.
-  const retryAfterMs = requestedMs > 0 ? requestedMs : status === 429 ? 0 : undefined;
-  return new SourceDownError("source_failed", message, retryAfterMs);
+  const wantsPause = status === TOO_MANY_REQUESTS || retryAfter;
+  return wantsPause ? new PauseRequestedError(message, retryAfter) : failed(message);
 }
 
 // Only the code of a network error is passed on: its message names the address.
@@ -30,25 +32,23 @@ function asApiError(error, { name, explain }, signal) {
     if (cause instanceof ApiError) return cause;
   }
   return (
-    explain?.({ errorCode: error.code }) ??
-    new SourceDownError("source_failed", `${name} could not be read (${error.code ?? error.name}).`)
+    explain({ errorCode: error.code }) ??
+    failed(`${name} could not be read (${error.code ?? error.name}).`)
   );
 }
 
-async function readBody(response, source, onBytes) {
-  const tooLarge = () =>
-    new ApiError(
-      source.overLimitCode ?? "source_failed",
-      `${source.name} sent more than ${source.maxBytes / MEGABYTE} MB.`,
-    );
-  if (Number(response.headers["content-length"]) > source.maxBytes) throw tooLarge();
+async function readBody(response, { name, maxBytes, tooLarge = failed, makeRoom }) {
+  async function allow(size) {
+    if (size > maxBytes) throw tooLarge(`${name} sent more than ${maxBytes / MEGABYTE} MB.`);
+    await makeRoom?.(size);
+  }
+  await allow(Number(response.headers["content-length"] ?? 0));
   const chunks = [];
   let size = 0;
   // The stream is already decompressed, so a gzip bomb stops at the same limit.
   for await (const chunk of response.data) {
     size += chunk.length;
-    if (size > source.maxBytes) throw tooLarge();
-    onBytes?.(chunk.length);
+    await allow(size);
     chunks.push(chunk);
   }
   return Buffer.concat(chunks, size);
@@ -56,33 +56,43 @@ async function readBody(response, source, onBytes) {
 
 /**
  * One bounded GET, whose every failure is an ApiError. `source` is `{name, maxBytes, request}`,
- * where `request` holds axios options; its optional `explain` words particular failures.
+ * where `request` holds axios options, with `explain` and `tooLarge` to word particular failures.
+ * The download waits for `source.makeRoom(size)` as it grows.
  */
-export async function download(url, source, signal, onBytes) {
+export async function download(url, source, signal) {
   let response;
   try {
     response = await client.get(url, { ...source.request, signal });
-    if (response.status >= 300) {
-      throw source.explain?.({ status: response.status }) ?? statusFailure(source.name, response);
+    const { status, headers, request } = response;
+    const isUnchanged = status === NOT_MODIFIED && source.isConditional;
+    if (status >= 300 && !isUnchanged) {
+      throw source.explain({ status }) ?? statusFailure(source.name, response);
     }
-    return {
-      bytes: await readBody(response, source, onBytes),
-      contentType: response.headers["content-type"] ?? "",
-      finalUrl: response.request.res.responseUrl ?? url,
-    };
+    const bytes = await readBody(response, source);
+    return { bytes, isUnchanged, headers, finalUrl: request.res.responseUrl ?? url };
   } catch (error) {
     response?.request.destroy();
     throw asApiError(error, source, signal);
   }
 }
 
+function adviceOn(status) {
+  if (status === 401 || status === 403) return "Check the key, and the host that it is for.";
+  if (status === 404 || status < 400) return "Check its address.";
+  return undefined;
+}
+
 /** For the operator's sources. They get no redirects, which could carry a key to another host. */
 export async function downloadJson(url, { name, maxBytes, headers }, signal) {
   const request = { maxRedirects: 0, headers: { Accept: "application/json", ...headers } };
-  const { bytes } = await download(url, { name, maxBytes, request }, signal);
+  const explain = ({ status }) =>
+    adviceOn(status) && failed(`${name} answered with status ${status}. ${adviceOn(status)}`);
+  const { bytes } = await download(url, { name, maxBytes, request, explain }, signal);
+  const text = new TextDecoder().decode(bytes);
   try {
-    return JSON.parse(new TextDecoder().decode(bytes));
+    return JSON.parse(text);
   } catch {
-    throw new ApiError("source_failed", `${name} sent invalid JSON.`);
+    const isPage = text.trimStart().startsWith("<");
+    throw failed(`${name} sent ${isPage ? "HTML, not JSON. Check its address" : "invalid JSON"}.`);
   }
 }

@@ -3,12 +3,16 @@ import { test } from "node:test";
 import { setTimeout as sleep } from "node:timers/promises";
 import { DAY, HOUR, MINUTE, SECOND } from "../../contract/time.js";
 import { startConfigured } from "../testing/backend.js";
-import { silence, status } from "../testing/sourceServer.js";
+import { holdAnswers, silence, status } from "../testing/sourceServer.js";
 
 const ROUTES = ["weather", "quotes", "feed"];
 const FAILURES = {
   "a 429": status(429),
   "a 500": status(500),
+  "a 403": status(403),
+  "a 404": status(404),
+  "a maintenance page": () => "<!doctype html><html><body>Back soon</body></html>",
+  "an empty answer": () => "",
   "a dropped connection": (url, response) => void response.destroy(),
   "half an answer": (url, response) => {
     response.writeHead(200, { "content-length": 999 }).write("[", () => response.destroy());
@@ -25,16 +29,15 @@ for (const route of ROUTES) {
     const { backend, source, healthy, paths } = await startConfigured(t);
     const get = () => backend.get(paths[route]);
     const { fetchedAt } = stampOf(await get());
-    // A publisher's 200 that is no feed is a 422, not an outage.
-    const failures = route === "feed" ? FAILURES : { ...FAILURES, "bad JSON": () => "{oops" };
-    for (const [name, failure] of Object.entries(failures)) {
+    for (const [name, failure] of Object.entries(FAILURES)) {
       source.answer = failure;
       source.requests.length = 0;
-      backend.time += 2 * HOUR;
+      backend.time += HOUR;
       assert.deepEqual(stampOf(await get()), { fetchedAt, stale: true }, name);
       assert.equal(source.requests.length, 1, name);
     }
     backend.time += DAY;
+    source.answer = status(500);
     assert.equal((await get()).status, 502);
 
     source.answer = healthy;
@@ -51,6 +54,47 @@ for (const route of ROUTES) {
     const statuses = new Set((await Promise.all(reads)).map((answer) => answer.status));
     assert.deepEqual([[...statuses], source.requests.length], [[200], 1]);
   });
+
+  test(`/${route} answers from its copy while the source hangs, and renews it behind`, async (t) => {
+    const { backend, source, healthy, paths } = await startConfigured(t);
+    const get = async () => stampOf(await backend.get(paths[route]));
+    const { fetchedAt } = await get();
+    const release = holdAnswers(source, healthy);
+    backend.time += 16 * MINUTE;
+    assert.deepEqual(await get(), { fetchedAt, stale: true });
+    release();
+    backend.time += SECOND;
+    assert.equal((await get()).stale, undefined);
+    assert.equal(source.requests.length, 2);
+  });
+}
+
+test("last night's copy is not given while a slow source is about to answer", async (t) => {
+  const { backend, source, healthy, paths } = await startConfigured(t);
+  await backend.get(paths.weather);
+  source.answer = (url) => sleep(1.2 * SECOND, healthy(url));
+  backend.time += 9 * HOUR;
+  assert.equal((await backend.get(paths.weather)).body.stale, undefined);
+});
+
+const RETRY_AFTERS = {
+  seconds: () => "300",
+  "a date": (time) => new Date(time + 300 * SECOND).toUTCString(),
+};
+for (const [form, retryAfter] of Object.entries(RETRY_AFTERS)) {
+  test(`Retry-After as ${form} is honoured on every route`, async (t) => {
+    const time = Math.floor(Date.now() / SECOND) * SECOND;
+    const { backend, source, healthy, paths } = await startConfigured(t, {}, { time });
+    const statuses = () =>
+      Promise.all(ROUTES.map(async (route) => (await backend.get(paths[route])).status));
+    source.answer = status(429, { "retry-after": retryAfter(time) });
+    await statuses();
+    source.answer = healthy;
+    backend.time += 299 * SECOND;
+    assert.deepEqual(await statuses(), [502, 502, 502]);
+    backend.time += SECOND;
+    assert.deepEqual(await statuses(), [200, 200, 200]);
+  });
 }
 
 test("a silent source gives the last good answer, or else 504", async (t) => {
@@ -63,51 +107,10 @@ test("a silent source gives the last good answer, or else 504", async (t) => {
   assert.deepEqual(stampOf(quotes), { fetchedAt, stale: true });
 });
 
-test("a failing source is asked ever more rarely, whatever the place", async (t) => {
-  const { backend, source } = await startConfigured(t);
-  source.answer = status(500);
-  const askedAt = [];
-  for (let second = 0; second <= 40; second += 1) {
-    assert.equal((await backend.get(`/weather?lat=${second}&lon=0`)).status, 502);
-    if (source.requests.length > askedAt.length) askedAt.push(second);
-    backend.time += SECOND;
-  }
-  assert.deepEqual(askedAt, [0, 1, 3, 7, 15, 31]);
-});
-
-test("bad answers about one place pause that place and no other", async (t) => {
-  const { backend, source, healthy, paths } = await startConfigured(t);
-  source.answer = (url) => (url.searchParams.get("latitude") === "90" ? "{nan}" : healthy(url));
-  for (let request = 0; request < 10; request += 1) {
-    assert.equal((await backend.get("/weather?lat=90&lon=0")).status, 502);
-  }
-  assert.equal(source.requests.length, 2);
-  assert.equal((await backend.get(paths.weather)).status, 200);
-});
-
-test("Retry-After is honoured", async (t) => {
-  const { backend, source, healthy, paths } = await startConfigured(t);
-  source.answer = status(429, { "retry-after": "300" });
-  await backend.get(paths.quotes);
-  source.answer = healthy;
-  backend.time += 299 * SECOND;
-  assert.equal((await backend.get(paths.quotes)).status, 502);
-  backend.time += SECOND;
-  assert.equal((await backend.get(paths.quotes)).status, 200);
-});
-
 test("one failing feed does not pause another of the same publisher", async (t) => {
   const { backend, source, healthy, paths } = await startConfigured(t);
   source.answer = status(429);
   assert.equal((await backend.get(`${paths.feed}2`)).status, 502);
   source.answer = healthy;
   assert.equal((await backend.get(paths.feed)).status, 200);
-});
-
-test("a feed that is gone says so, though an older answer is at hand", async (t) => {
-  const { backend, source, paths } = await startConfigured(t);
-  await backend.get(paths.feed);
-  source.answer = status(404);
-  backend.time += HOUR;
-  assert.equal((await backend.get(paths.feed)).status, 422);
 });

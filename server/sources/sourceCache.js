@@ -1,60 +1,76 @@
-import { deflateRawSync, inflateRawSync } from "node:zlib";
-import { LRUCache } from "lru-cache";
-import { DAY, SECOND } from "../../contract/time.js";
-import { createBackoff } from "./backoff.js";
-import { withDeadline } from "./deadline.js";
+import { DAY, HOUR, SECOND } from "../../contract/time.js";
+import { NotAskedError } from "../errors.js";
+import { createCopies } from "./copies.js";
+import { settledWithin, withDeadline } from "./deadline.js";
+import { createPauses } from "./pauses.js";
 import { createSingleFlight } from "./singleFlight.js";
+import { createSourceGuard } from "./sourceGuard.js";
 
 const KEEP_LAST_GOOD_MS = DAY;
-const STALE_RECHECK_MS = 5 * SECOND;
-const ENTRY_OVERHEAD_BYTES = 500;
+const STALE_RECHECK_MS = SECOND;
 
-// Deflated and outside the heap, values take a tenth of the room and their size is known.
-const pack = (value) => new Uint8Array(deflateRawSync(JSON.stringify(value), { level: 1 }));
-const unpack = (packed) => JSON.parse(inflateRawSync(packed));
+// How long a reader waits for the source while a copy is at hand. Last night's is a poor answer,
+// and an app may keep what it is given for half an hour.
+const patienceFor = (ageMs) => (ageMs < HOUR ? SECOND : 4 * SECOND);
+const isOutage = (error) => error.statusCode >= 500;
 
 /**
  * Stands between readers and a source: one request at a time for a key, none while its answer is
- * fresh, and the last good answer while the source fails.
+ * fresh, and the last good answer while the source is slow or fails in a way that `hides` accepts.
  */
-export function createSourceCache({ freshMs, maxBytes }, { now, sourceTimeoutMs, onFailure }) {
-  const entries = new LRUCache({
-    maxSize: maxBytes,
-    sizeCalculation: ({ packed }, key) => packed.length + key.length + ENTRY_OVERHEAD_BYTES,
-  });
+export function createSourceCache(
+  { freshMs, hides = isOutage, maxCalls, ...storage },
+  { now, sourceTimeoutMs, weatherConcurrency, onFailure },
+) {
+  const copies = createCopies(storage);
+  const pauses = createPauses(now);
+  const guard = createSourceGuard({ limit: maxCalls ?? weatherConcurrency, now });
   const once = createSingleFlight();
-  const attempt = createBackoff(now);
 
-  const isYoungerThan = (entry, ms) => entry && Math.abs(now() - entry.fetchedAt) < ms;
+  const ageOf = (copy) => (copy ? Math.abs(now() - copy.fetchedAt) : Infinity);
   const result = (value, fetchedAt, stale) => ({
     value,
     stamp: { fetchedAt: new Date(fetchedAt).toISOString(), ...(stale && { stale }) },
     validUntil: stale ? now() + STALE_RECHECK_MS : fetchedAt + freshMs,
   });
 
-  const loadInTime = (load) =>
-    withDeadline(sourceTimeoutMs, load).catch((error) => {
-      onFailure?.(error);
-      throw error;
-    });
-
-  async function refresh({ key, source, load }, lastGood) {
+  async function ask({ key, source, load }, lastGood) {
     try {
-      const value = await attempt({ key, source }, () => loadInTime(load));
+      const value = await withDeadline(sourceTimeoutMs, (signal) => {
+        const call = () => load(signal, lastGood);
+        return source || maxCalls ? guard(call, { isRetry: pauses.isTroubled(key) }) : call();
+      });
       const fetchedAt = now();
-      entries.set(key, { packed: pack(value), fetchedAt });
+      pauses.succeeded(key);
+      copies.set(key, value, fetchedAt);
       return result(value, fetchedAt, false);
     } catch (error) {
-      const isOutage = error.statusCode >= 500;
-      if (!isOutage || !isYoungerThan(lastGood, KEEP_LAST_GOOD_MS)) throw error;
-      return result(unpack(lastGood.packed), lastGood.fetchedAt, true);
+      if (!(error instanceof NotAskedError)) pauses.failed(key, error);
+      onFailure?.(error);
+      throw error;
     }
   }
 
-  /** Takes `{key, load(signal), source}`. While a `source` is down, all its keys wait. */
+  function renew(wanted, lastGood) {
+    pauses.refuseIfPaused(wanted.key, { onlyRequested: wanted.mustAsk });
+    return once(wanted.key, () => ask(wanted, lastGood));
+  }
+
+  /**
+   * Takes `{key, load(signal, lastGood), source, mustAsk}`. Keys with a `source` share its guard.
+   * With `mustAsk`, no copy will do.
+   */
   return async function read(wanted) {
-    const entry = entries.get(wanted.key);
-    if (isYoungerThan(entry, freshMs)) return result(unpack(entry.packed), entry.fetchedAt, false);
-    return once(wanted.key, () => refresh(wanted, entry));
+    const copy = copies.get(wanted.key);
+    const age = wanted.mustAsk ? Infinity : ageOf(copy);
+    if (age < freshMs) return result(copy.read(), copy.fetchedAt, false);
+    if (age >= KEEP_LAST_GOOD_MS) return renew(wanted, copy);
+    try {
+      const renewed = await settledWithin(patienceFor(age), renew(wanted, copy));
+      if (renewed) return renewed;
+    } catch (error) {
+      if (!hides(error)) throw error;
+    }
+    return result(copy.read(), copy.fetchedAt, true);
   };
 }

@@ -6,6 +6,7 @@ import { startSource } from "./sourceServer.js";
 const SYMBOLS = ["BTC", "ETH", "SOL", "BNB", "XRP"];
 
 export const feedPath = (url) => `/feed?url=${encodeURIComponent(url)}`;
+export const thumbnailPath = (url) => `/thumbnail?url=${encodeURIComponent(url)}`;
 
 /**
  * One loopback server as weather source, ticker and publisher, with the `env` that points a backend

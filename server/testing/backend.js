@@ -2,6 +2,12 @@ import { startServer } from "../start.js";
 import { startAllSources } from "./allSources.js";
 import { startSource } from "./sourceServer.js";
 
+async function bodyOf(response) {
+  const type = response.headers.get("content-type") ?? "";
+  if (type.startsWith("image/webp")) return Buffer.from(await response.arrayBuffer());
+  return type.includes("json") ? response.json() : response.text();
+}
+
 /** A backend on a free port, closed after the test. Its clock stands at `time` until moved. */
 export async function startBackend(t, env = {}, { time = Date.now(), ...options } = {}) {
   const backend = { time, logs: [] };
@@ -15,9 +21,7 @@ export async function startBackend(t, env = {}, { time = Date.now(), ...options 
 
   async function get(path, headers = {}) {
     const response = await fetch(server.url + path, { headers });
-    const isJson = response.headers.get("content-type")?.includes("json");
-    const body = await (isJson ? response.json() : response.text());
-    return { status: response.status, headers: response.headers, body };
+    return { status: response.status, headers: response.headers, body: await bodyOf(response) };
   }
 
   return Object.assign(backend, server, { get });

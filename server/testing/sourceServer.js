@@ -39,3 +39,11 @@ export const status =
 
 /** An `answer` that never comes. */
 export const silence = () => undefined;
+
+/** Makes `source` keep requests waiting until the function that this gives is called. */
+export function holdAnswers(source, answer) {
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  source.answer = (url, response) => released.then(() => answer(url, response));
+  return release;
+}

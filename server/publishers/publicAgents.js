@@ -1,5 +1,5 @@
 import { RequestFilteringHttpAgent, RequestFilteringHttpsAgent } from "request-filtering-agent";
-import { ApiError } from "../errors.js";
+import { refusal } from "./refusal.js";
 
 /**
  * Axios agents that connect only to public addresses and to `allowedHosts`. They judge the address
@@ -12,7 +12,7 @@ export function publicAgents(allowedHosts) {
     allowMetaIPAddress: true,
     filter(address, { range, raw, host = raw }) {
       if (range === "unicast" || allowedHosts.includes(host)) return true;
-      throw new ApiError("address_refused", "The feed's address is not a public one.");
+      throw refusal("address_refused", "The address is not a public one.");
     },
   };
   return {
