@@ -44,6 +44,16 @@ test("the file reloads, and a broken or missing one keeps the last good", async 
   assert.equal(await adEveryN(), 6);
 });
 
+test("each save gets a line, also one that repeats the last mistake", async (t) => {
+  const path = scratchConfig({});
+  const backend = await startBackend(t, { CONFIG_FILE: path });
+  for (const [earlier, adEveryN] of [0, -1].entries()) {
+    renameSync(scratchConfig({ adEveryN }), path);
+    await eventually(() => assert.match(backend.logs[earlier], /adEveryN: Expected >=1/));
+  }
+  assert.equal(backend.logs.length, 2);
+});
+
 test("a changed quoteSource applies at once", async (t) => {
   const { backend, config, env } = await startConfigured(t);
   const change = async () => (await backend.get("/quotes?symbols=BTC")).body[0].change24hPct;
@@ -65,16 +75,24 @@ test("a mistake is named by its field, and no value is quoted", () => {
     [{ categoryFeeds: { tech: { ru: ["http://[secret"] } } }, /categoryFeeds\.tech\.ru\.0: .*http/],
     [{ assetCatalogue: [BITCOIN, BITCOIN] }, /assetCatalogue\.1\.symbol: Listed twice/],
     [{ streakRewards: [{ themeId: "cyberpunk" }] }, /streakRewards\.0\.days: Missing field/],
+    [{ streakRewards: [{ themeId: "neonlime", days: 7 }] }, /0\.themeId: Expected .*"neonLime"/],
     [{ quoteSource: { ...TICKER, url: "ticker?key=secret" } }, /quoteSource\.url: .*http/],
     [{ quoteSource: { ...TICKER, headers: { key: "secret\r\n" } } }, /quoteSource\.headers\.key/],
     [{ quoteSource: { ...TICKER, headers: "secret" } }, /quoteSource\.headers/],
     [{ quoteSource: { ...TICKER, ids: {} } }, /quoteSource\.ids: .*one symbol/],
     [[], /must hold a JSON object/],
     ['{\n"key": "secret",\n}', /not valid JSON at line 3/],
-    ['{"key": secret}', /not valid JSON/],
+    ['{\n"key": [\n"secret",\n]\n}', /not valid JSON at line 4/],
+    ['{\r\n\r\n"key": secret\r\n}', /not valid JSON at line 3/],
+    ['{\n"key": "secret\n}', /not valid JSON at line 2/],
+    ["{\n// secret\n}", /not valid JSON at line 2/],
+    ['{\n"key": "secret"\n', /ends before its JSON does/],
+    ["", /ends before its JSON does/],
+    [Buffer.from('{\n"secret": "\xcc\xe8\xf0"}', "latin1"), /not UTF-8 at line 2/],
   ];
   for (const [config, message] of cases) {
-    const bytes = Buffer.from(typeof config === "string" ? config : JSON.stringify(config));
+    const isFile = typeof config === "string" || Buffer.isBuffer(config);
+    const bytes = Buffer.from(isFile ? config : JSON.stringify(config));
     const isRight = (error) =>
       error instanceof SetupError && message.test(error.message) && !/secret/.test(error.message);
     assert.throws(() => parseConfig(bytes), isRight, String(message));
@@ -92,6 +110,8 @@ test("a mistake in the environment stops the start and names the variable", asyn
   const mistakes = {
     PORT: "80a",
     RATE_LIMIT: "0",
+    WEATHER_CONCURRENCY: "0",
+    CONTACT: "ops@site.example\r\nX: secret",
     WEATHER_URL: "weather.example?apikey=secret",
     FEED_ALLOW_HOSTS: "http://intranet/",
     TRUST_PROXY: "nginx",

@@ -21,22 +21,25 @@ export const readConfig = async (path) => parseConfig(await readBytes(path));
  * lost when an editor or a container mount replaces the file.
  */
 export async function watchConfig(path, { log, onChange }) {
-  let loadedBytes = await readBytes(path);
-  let lastProblem = null;
-  const config = { current: parseConfig(loadedBytes), close: () => clearInterval(timer) };
+  const first = await readBytes(path);
+  let lastSeen = first.toString("latin1");
+  const config = { current: parseConfig(first), close: () => clearInterval(timer) };
 
+  /** Each save gets one line, also one that repeats the mistake of the last. */
   async function reload() {
+    const before = lastSeen;
     try {
-      const bytes = await readBytes(path);
-      if (bytes.equals(loadedBytes) && !lastProblem) return;
+      const bytes = await readBytes(path).catch((error) => {
+        lastSeen = error.message;
+        throw error;
+      });
+      lastSeen = bytes.toString("latin1");
+      if (lastSeen === before) return;
       config.current = parseConfig(bytes);
-      loadedBytes = bytes;
-      lastProblem = null;
       onChange();
       log("CONFIG_FILE reloaded.");
     } catch (error) {
-      if (error.message !== lastProblem) log(`${error.message} The last good config stays in use.`);
-      lastProblem = error.message;
+      if (lastSeen !== before) log(`${error.message} The last good config stays in use.`);
     }
   }
 

@@ -1,11 +1,11 @@
-import { decodeBuffer } from "encoding-sniffer";
 import * as v from "valibot";
 import { withDefaults } from "../../contract/defaultConfig.js";
 import { cleanFeedUrl } from "../../contract/feedUrl.js";
-import { remoteConfig } from "../../contract/records/config.js";
+import { remoteConfig, REWARD_THEMES } from "../../contract/records/config.js";
 import { assetSymbol, webUrl } from "../../contract/records/fields.js";
 import { SetupError } from "../errors.js";
 import { isWebAddress } from "../settings.js";
+import { readJson } from "./readJson.js";
 
 const text = v.pipe(v.string(), v.nonEmpty());
 
@@ -29,11 +29,13 @@ const quoteSource = v.strictObject({
 });
 
 const { key: category, value: feedLists } = remoteConfig.entries.categoryFeeds;
+const knownTheme = v.looseObject({ themeId: v.picklist(REWARD_THEMES) });
 
 // Stricter than the app, so that a misspelt field is reported and not ignored.
 const configFile = v.strictObject({
   ...v.partial(remoteConfig).entries,
   categoryFeeds: v.optional(v.record(category, v.strictObject(feedLists.entries))),
+  streakRewards: v.optional(v.pipe(remoteConfig.entries.streakRewards, v.array(knownTheme))),
   // Allowed and ignored, so that a saved /config answer is a valid file.
   fetchedAt: v.optional(v.string()),
   quoteSource: v.optional(quoteSource),
@@ -47,19 +49,6 @@ function describeIssue({ type, expected, received }) {
   if (type === "non_empty") return "Expected some text";
   if (type === "max_length") return `Expected a length ${expected}`;
   return `Expected ${expected ?? `a valid ${type}`}`;
-}
-
-// So do JSON.parse's, so only the position is taken from them.
-function parseJson(source) {
-  try {
-    return JSON.parse(source);
-  } catch (error) {
-    const position = /at position (\d+)/.exec(error.message)?.[1];
-    const line = position && ` at line ${source.slice(0, Number(position)).split("\n").length}`;
-    throw new SetupError(
-      `CONFIG_FILE is not valid JSON${line ?? ""}. Look for a stray comma, a comment or a wrong quote.`,
-    );
-  }
 }
 
 function refuse(field, problem) {
@@ -85,7 +74,7 @@ export const listedFeeds = (categoryFeeds) =>
 
 /** The config file's bytes, over the bundled defaults. Only `remote` may reach a client. */
 export function parseConfig(bytes) {
-  const json = parseJson(decodeBuffer(bytes, { defaultEncoding: "utf-8" }));
+  const json = readJson(bytes);
   if (json?.constructor !== Object) throw new SetupError("CONFIG_FILE must hold a JSON object.");
   const { output, issues } = v.safeParse(configFile, json, { message: describeIssue });
   if (issues) refuse(v.getDotPath(issues[0]), issues[0].message);

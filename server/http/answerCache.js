@@ -3,10 +3,12 @@ import { LRUCache } from "lru-cache";
 import { SECOND } from "../../contract/time.js";
 import { createSingleFlight } from "../sources/singleFlight.js";
 import { MEGABYTE } from "../sources/units.js";
-import { accepts, MIN_COMPRESSED_BYTES } from "./encodings.js";
 
 const MAX_BYTES_PER_ENCODING = 4 * MEGABYTE;
 const ENTRY_OVERHEAD_BYTES = 1000;
+// Below this, compression saves less than it costs.
+const MIN_COMPRESSED_BYTES = 1024;
+const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(?:\.0*)?\s*(?:,|$))/i;
 
 export const API_HEADERS = {
   "content-type": "application/json; charset=utf-8",
@@ -71,7 +73,11 @@ export function createAnswerCache(now) {
   return {
     /** A route handler for `produce(request)`, which gives `{body, validUntil?, isPublic?}`. */
     handler: (produce) => (request, reply) =>
-      (accepts(request, "gzip") ? gzipped : plain).serve(request, reply, produce),
+      (ACCEPTS_GZIP.test(request.headers["accept-encoding"]) ? gzipped : plain).serve(
+        request,
+        reply,
+        produce,
+      ),
     clear() {
       gzipped.clear();
       plain.clear();

@@ -1,10 +1,4 @@
-import { buffer } from "node:stream/consumers";
-import { promisify } from "node:util";
-import { brotliCompress, constants, gzip } from "node:zlib";
 import serveStatic from "@fastify/static";
-import { LRUCache } from "lru-cache";
-import { MEGABYTE } from "../sources/units.js";
-import { accepts, MIN_COMPRESSED_BYTES } from "./encodings.js";
 
 export const PAGE_HEADERS = {
   "content-security-policy": [
@@ -22,49 +16,21 @@ export const PAGE_HEADERS = {
 };
 
 const HASHED_FILE = /^\/(?:_expo\/static|assets)\//;
-const COMPRESSIBLE_TYPE = /^text\/|javascript|json|svg|font\/(?:ttf|otf)|icon/;
 
-const COMPRESSORS = {
-  // The top quality takes seconds on a bundle, which its first reader would wait for.
-  br: (bytes) =>
-    promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 6 } }),
-  gzip: promisify(gzip),
-};
-
-/** Serves the web build. Each version of a file is compressed once, when first asked for. */
+/** Serves the web build, from the .br and .gz files that it holds beside each text file. */
 export async function webApp(app, { root }) {
-  const compressed = new LRUCache({
-    maxSize: 16 * MEGABYTE,
-    sizeCalculation: (bytes) => bytes.length,
-    ignoreFetchAbort: true,
-    fetchMethod: async (key, stale, { context: { file, encoding } }) =>
-      COMPRESSORS[encoding](await buffer(file)),
-  });
-
-  app.addHook("onSend", async (request, reply, file) => {
-    if (reply.statusCode >= 400) return file;
-    const path = request.url.split("?")[0];
+  app.addHook("onSend", async (request, reply) => {
+    if (reply.statusCode >= 400) return;
+    const isHashed = HASHED_FILE.test(request.url);
     reply.headers({
       ...PAGE_HEADERS,
-      "cache-control": HASHED_FILE.test(path) ? "public, max-age=31536000, immutable" : "no-cache",
-      vary: "Accept-Encoding",
+      "cache-control": isHashed ? "public, max-age=31536000, immutable" : "no-cache",
     });
-    const encoding = Object.keys(COMPRESSORS).find((name) => accepts(request, name));
-    const isWorthIt =
-      COMPRESSIBLE_TYPE.test(reply.getHeader("content-type")) &&
-      reply.getHeader("content-length") >= MIN_COMPRESSED_BYTES;
-    if (!encoding || !isWorthIt || request.method !== "GET" || reply.statusCode !== 200)
-      return file;
-
-    const key = `${encoding} ${reply.getHeader("etag")} ${path}`;
-    const bytes = await compressed.fetch(key, { context: { file, encoding } });
-    file.destroy();
-    reply.headers({ "content-encoding": encoding, "content-length": bytes.length });
-    return bytes;
   });
 
   await app.register(serveStatic, {
     root,
+    preCompressed: true,
     cacheControl: false,
     acceptRanges: false,
     suppressWarning: true,
