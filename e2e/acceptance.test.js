@@ -27,7 +27,7 @@ test("1. First run: a Russian device gets a Russian app and date", async (t) => 
   const asked = requests
     .filter(({ pathname }) => pathname === "/weather")
     .map(({ search }) => search);
-  assert.deepEqual([...new Set(asked)], ["?lat=55.76&lon=37.62&lang=ru"]);
+  assert.deepEqual([...new Set(asked)], ["?lat=55.76&lon=37.62"]);
 });
 
 test("2. Location denied: the reader enters Berlin and gets its weather", async (t) => {
@@ -124,7 +124,7 @@ test("8. Streak advance: 2 becomes 3 and Cyberpunk unlocks", async (t) => {
   await sees(page, "Cyberpunk theme unlocked");
   await openTab("settings");
   await page.getByRole("radio", { name: "Cyberpunk" }).click();
-  await eventually(async () => assert.equal((await record("settings")).themeId, "cyberpunk"));
+  await eventually(async () => assert.equal((await record("general")).themeId, "cyberpunk"));
 });
 
 test("9. Streak break: 5 becomes 1 and unlocks remain", async (t) => {
@@ -165,5 +165,5 @@ test("12. Locked theme: Gold Luxury shows its hint and changes nothing", async (
   await page.getByRole("radio", { name: /Gold Luxury/ }).click();
   await sees(page, "Keep a 14-day streak to unlock Gold Luxury");
   assert.equal(await page.getByRole("radio", { name: "Blue" }).isChecked(), true);
-  assert.notEqual((await record("settings")).themeId, "goldLuxury");
+  assert.notEqual((await record("general"))?.themeId, "goldLuxury");
 });

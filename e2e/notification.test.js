@@ -100,7 +100,7 @@ test("sample figures are marked in the notification", async (t) => {
 
 test("where the browser refuses, the switch turns off and a hint says what to do", async (t) => {
   const { page, mainSwitch, record } = await openSettings(t, { device: { permissions: [] } });
-  await eventually(async () => assert.equal((await record("settings")).notifyEnabled, false));
+  await eventually(async () => assert.equal((await record("schedule")).notifyEnabled, false));
   await mainSwitch.click();
   await sees(page, "This browser blocks notifications here");
   assert.equal(await mainSwitch.getAttribute("aria-checked"), "false");

@@ -44,7 +44,7 @@ export async function tourSetup(page, language, visit) {
   await visit("setup-welcome");
   await page.getByTestId("setup-next").click();
   await page
-    .getByLabel(words.weather.search.label, { exact: true })
+    .getByLabel(words.places.search.label, { exact: true })
     .fill(language === "ru" ? "Новгород" : "Springfield");
   await page
     .getByText(language === "ru" ? "Нижний Новгород" : "Illinois")
@@ -76,7 +76,7 @@ export async function tourApp(page, language, visit) {
   await tab("briefing", page.getByTestId("briefing-news").getByText(/1:/));
   await sheet("why", page.getByTestId("briefing-outfit"));
   await tab("weather", page.getByTestId("weather-days"));
-  await sheet("city", button(page, words.weather.changePlace));
+  await sheet("city", button(page, words.places.changePlace));
   await tab("markets", page.getByTestId("asset"));
   await sheet("assets", button(page, words.markets.edit));
   await tab("news", page.getByTestId("article"));

@@ -1,15 +1,16 @@
 import { focusManager } from "@tanstack/react-query";
 import { useEffect } from "react";
-import { sweepCache } from "../features/briefing/lib/savedBriefing";
-import { watchAssets } from "../features/markets/queries/useMarkets";
+import { sweepCache } from "../features/briefing/queries/sweepCache";
 import { clearNewsCache } from "../features/news/queries/feedQuery";
 import { recordVisit } from "../features/news/stores/visitStore";
 import { startNotifications } from "../features/notifications/lib/startNotifications";
-import { grantRewards, recordOpen, useStreak } from "../features/streak/stores/streakStore";
+import { claimRewards } from "../features/streak/lib/claimRewards";
+import { recordOpen, useStreak } from "../features/streak/stores/streakStore";
 import { followPosition } from "../features/weather/lib/locate";
 import { isInFront, onBackground, onForeground } from "../shared/lib/appState";
 import { watchConnectivity } from "../shared/lib/connectivity";
 import { useConfigQuery } from "../shared/queries/configQuery";
+import { renewPostdated } from "../shared/queries/queryClient";
 import { startClock, tickClock } from "../shared/stores/clockStore";
 import { useSettings } from "../shared/stores/settingsStore";
 import { keepOffline } from "./keepOffline";
@@ -19,6 +20,7 @@ function onOpen() {
   tickClock();
   recordOpen(Date.now());
   recordVisit(Date.now());
+  renewPostdated();
   focusManager.setFocused(true);
   followPosition();
 }
@@ -38,7 +40,6 @@ function startUpkeep() {
     onBackground(onLeave),
     startClock(),
     watchConnectivity(),
-    watchAssets(),
     useSettings.subscribe((now, before) => now.language !== before.language && clearNewsCache()),
     startNotifications({ onTap: showBriefing }),
   ];
@@ -47,14 +48,11 @@ function startUpkeep() {
 
 /** What goes on behind the screens for as long as the app is open. */
 export default function Upkeep() {
-  const { config, isSettled } = useConfigQuery();
+  const { config } = useConfigQuery();
   const best = useStreak((streak) => streak.best);
 
   useEffect(() => startUpkeep(), []);
-  useEffect(() => {
-    // An unlock is for good, so it waits to hear the operator's thresholds.
-    if (isSettled) grantRewards(config, Date.now());
-  }, [config, isSettled, best]);
+  useEffect(() => void claimRewards(config), [config, best]);
 
   return null;
 }

@@ -37,7 +37,7 @@ export class AppProcess {
       ...LIBRARIES,
       ...nativeModules(phone, this),
       "../../src/app/App": () => null,
-      "../../src/shared/lib/backend": backend,
+      "../../src/shared/lib/api": backend,
     };
     for (const [name, module] of Object.entries(modules)) jest.doMock(name, () => module);
     for (const [path, make] of Object.entries(phone.replaced)) {

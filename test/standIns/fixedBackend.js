@@ -7,7 +7,7 @@ import { place } from "../../contract/records/place";
 import { quote } from "../../contract/records/quote";
 import { buildSnapshot } from "../builders";
 
-// Stands in for src/shared/lib/backend.js, with the same five functions.
+// Stands in for src/shared/lib/api.js, with a function for each of the backend's five routes.
 
 const PRICES = {
   BTC: [64000, 2.1],
@@ -45,12 +45,14 @@ const SUCCESS = {
     }),
 };
 
-const refusal = (status) => Object.assign(new Error(`Status ${status}`), { response: { status } });
+const refusal = (status, code) =>
+  Object.assign(new Error(`Status ${status}`), { response: { status, data: { code } } });
 
 const FAILURES = {
-  404: () => refusal(404),
+  404: () => refusal(404, "not_found"),
+  502: () => refusal(502, "source_failed"),
   // The backend refuses a page that is no feed; elsewhere HTML fails the record's schema.
-  html: (route) => (route === "feed" ? refusal(422) : new Error("Expected a record")),
+  html: (route) => (route === "feed" ? refusal(422, "not_a_feed") : new Error("Expected a record")),
   offline: () => new Error("Network Error"),
 };
 
@@ -59,7 +61,7 @@ let behaviours = {};
 
 /**
  * Sets how routes answer, and forgets earlier calls. Each of `config`, `weather`, `places`, `quotes`,
- * `feed` and `all` takes `{delayMs, fail: 404 | "html" | "offline", answer(...arguments)}`.
+ * `feed` and `all` takes `{delayMs, fail: 404 | 502 | "html" | "offline", answer(...arguments)}`.
  */
 export function setBackend(next = {}) {
   behaviours = next;
@@ -78,8 +80,15 @@ const route =
     return answer(...values);
   };
 
-export const fetchConfig = route("config");
-export const fetchWeather = route("weather");
-export const fetchPlaces = route("places");
-export const fetchQuotes = route("quotes");
-export const fetchFeed = route("feed");
+const ROUTES = {
+  "/config": () => route("config")(),
+  "/weather": (place) => route("weather")(place),
+  "/places": ({ q, lang }) => route("places")(q, lang),
+  "/quotes": ({ symbols }) => route("quotes")(symbols.split(",")),
+  "/feed": ({ url }) => route("feed")(url),
+};
+
+export const BACKEND_URL = "https://backend.example";
+
+export const getRecord = async (path, schema, params) =>
+  v.parse(schema, await ROUTES[path](params));

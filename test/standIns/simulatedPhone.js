@@ -98,7 +98,7 @@ export class SimulatedPhone {
 
   /** Starts or resumes the app, doing what its root and its Briefing screen do. */
   async open() {
-    const { loadSavedBriefing } = this.load("features/briefing/lib/savedBriefing");
+    const { loadSavedBriefing } = this.load("features/briefing/queries/savedBriefing");
     const { app } = this;
     this.isInFront = true;
     this.isForceStopped = false;
@@ -123,8 +123,10 @@ export class SimulatedPhone {
 
   showBriefing() {
     const { queryClient } = this.load("shared/queries/queryClient");
-    const { briefingQueries } = this.load("features/briefing/lib/savedBriefing");
-    briefingQueries().forEach((query) => queryClient.prefetchQuery(query));
+    const { currentQueries } = this.load("features/briefing/queries/savedBriefing");
+    Object.values(currentQueries())
+      .flat()
+      .forEach((query) => queryClient.prefetchQuery(query));
   }
 
   /** The app is suspended as soon as it has answered: its timers do not run. */

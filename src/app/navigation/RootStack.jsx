@@ -1,13 +1,12 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useMemo } from "react";
-import ArticleScreen from "../../features/news/screens/ArticleScreen";
-import FeedsScreen from "../../features/news/screens/FeedsScreen";
 import SetupScreen from "../../features/setup/screens/SetupScreen";
 import { useSettings } from "../../shared/stores/settingsStore";
 import { useTheme } from "../../shared/styles/ThemeProvider";
 import { navigationRef } from "./navigationRef";
 import { NO_HEADER } from "./noHeader";
+import { SCREENS } from "./screenTable";
 import Tabs from "./Tabs";
 
 const Stack = createNativeStackNavigator();
@@ -25,8 +24,9 @@ export default function RootStack() {
         {onboarded ? (
           <>
             <Stack.Screen name="Tabs" component={Tabs} />
-            <Stack.Screen name="Feeds" getComponent={() => FeedsScreen} />
-            <Stack.Screen name="Article" getComponent={() => ArticleScreen} />
+            {SCREENS.map(({ name, getScreen }) => (
+              <Stack.Screen key={name} name={name} getComponent={getScreen} />
+            ))}
           </>
         ) : (
           <Stack.Screen name="Setup" getComponent={() => SetupScreen} />

@@ -5,13 +5,13 @@ import { useTheme } from "../styles/ThemeProvider";
 import IconButton from "../components/controls/IconButton";
 
 /** Pull to refresh as `control`; on web, where a page cannot be pulled, a header `button`. */
-export function useRefresh(sources) {
+export function useRefresh(statuses) {
   const { t } = useLocale();
   const { palette } = useTheme();
   const [busy, setBusy] = useState(false);
   const refresh = async () => {
     setBusy(true);
-    await Promise.allSettled(sources.map((source) => source.refresh()));
+    await Promise.allSettled(statuses.map((status) => status.refresh()));
     setBusy(false);
   };
 

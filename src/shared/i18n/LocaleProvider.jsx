@@ -4,6 +4,7 @@ import { Platform } from "react-native";
 import { onForeground } from "../lib/appState";
 import { deviceUses24Hours } from "../lib/device";
 import { useSettings } from "../stores/settingsStore";
+import { useUnits } from "../stores/unitsStore";
 import { createLocale } from "./createLocale";
 import { i18n } from "./index";
 
@@ -14,7 +15,7 @@ export const useLocale = () => use(LocaleContext);
 export default function LocaleProvider({ children }) {
   // Deferred, so that redrawing every screen does not block the tap that asked for it.
   const language = useDeferredValue(useSettings((settings) => settings.language));
-  const tempUnit = useDeferredValue(useSettings((settings) => settings.tempUnit));
+  const tempUnit = useDeferredValue(useUnits((units) => units.tempUnit));
   const { t } = useTranslation("translation", { i18n, lng: language });
   const [uses24Hours, setUses24Hours] = useState(deviceUses24Hours);
   useEffect(() => onForeground(() => setUses24Hours(deviceUses24Hours())), []);

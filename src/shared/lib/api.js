@@ -1,6 +1,7 @@
 import { create } from "axios";
 import Constants from "expo-constants";
 import { Platform } from "react-native";
+import * as v from "valibot";
 import { REQUEST_TIMEOUT_MS } from "../../../contract/limits";
 
 const DEVELOPMENT_PORT = 8080;
@@ -12,4 +13,12 @@ function backendAddress() {
   return extra?.apiUrl ?? `http://${hostUri.split(":")[0]}:${DEVELOPMENT_PORT}`;
 }
 
-export const api = create({ baseURL: backendAddress(), timeout: REQUEST_TIMEOUT_MS });
+export const BACKEND_URL = backendAddress();
+
+const api = create({ baseURL: BACKEND_URL, timeout: REQUEST_TIMEOUT_MS });
+
+/** The backend's answer at `path`, held to `schema`. */
+export async function getRecord(path, schema, params, signal) {
+  const { data } = await api.get(path, { params, signal });
+  return v.parse(schema, data);
+}

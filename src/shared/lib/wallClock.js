@@ -16,3 +16,6 @@ export function timeOfDay(text) {
   const [hours, minutes] = text.split(":").map(Number);
   return (hours * 60 + minutes) * MINUTE;
 }
+
+/** Monday first, numbered as `Date.getDay` does. */
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];

@@ -1,23 +1,29 @@
 import { DEFAULT_CONFIG, withDefaults } from "../../../contract/defaultConfig";
 import { FRESH_MS } from "../../../contract/freshness";
 import { remoteConfig } from "../../../contract/records/config";
-import { fetchConfig } from "../lib/backend";
+import { getRecord } from "../lib/api";
 import { queryClient } from "./queryClient";
-import { useSavedQueries } from "./savedQueries";
+import { answerOf, useSavedQueries } from "./savedQueries";
+import { savedQuery } from "./savedQuery";
 
-export const configQuery = {
+export const configQuery = savedQuery({
   queryKey: ["config"],
-  queryFn: async () => withDefaults(await fetchConfig()),
-  staleTime: FRESH_MS.config,
-  meta: { schema: remoteConfig },
-};
+  queryFn: async () => withDefaults(await getRecord("/config", remoteConfig)),
+  schema: remoteConfig,
+  freshForMs: FRESH_MS.config,
+});
 
 /** The operator's last good config; the bundled defaults until there has been one. */
-export const currentConfig = () => queryClient.getQueryData(configQuery.queryKey) ?? DEFAULT_CONFIG;
+export const currentConfig = () => answerOf(configQuery) ?? DEFAULT_CONFIG;
 
-const combine = ([result]) => ({
-  config: result.data ?? DEFAULT_CONFIG,
-  isSettled: result.data !== undefined || result.errorUpdateCount > 0,
+/** Asks the operator now, and settles for `currentConfig` where that fails. */
+export const confirmedConfig = () =>
+  queryClient.fetchQuery({ ...configQuery, staleTime: 0 }).catch(currentConfig);
+
+const combine = ([{ data, errorUpdateCount, refetch }]) => ({
+  config: data ?? DEFAULT_CONFIG,
+  isSettled: data !== undefined || errorUpdateCount > 0,
+  refetch,
 });
 
 export const useConfigQuery = () => useSavedQueries([configQuery], { combine });

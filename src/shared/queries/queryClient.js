@@ -1,10 +1,10 @@
 import { QueryCache, QueryClient } from "@tanstack/react-query";
 import { writeCached } from "../storage/cacheStorage";
 
-/** A query with `meta.schema` is kept on the device; see savedQueries.js for the way back. */
+/** A `savedQuery` is kept on the device; see savedQueries.js for the way back. */
 export const queryClient = new QueryClient({
   queryCache: new QueryCache({
-    onSuccess: (data, query) => query.meta?.schema && writeCached(query.queryKey, data),
+    onSuccess: (data, query) => query.meta?.schema && writeCached(query, data),
   }),
   defaultOptions: {
     queries: {
@@ -16,3 +16,7 @@ export const queryClient = new QueryClient({
     },
   },
 });
+
+/** After a clock was set back, what it dated would stay fresh until the clock caught up. */
+export const renewPostdated = () =>
+  queryClient.invalidateQueries({ predicate: ({ state }) => state.dataUpdatedAt > Date.now() });

@@ -8,8 +8,9 @@ import { queryClient } from "./queryClient";
 const reads = new Map();
 const restored = new Set();
 
-async function restoreQuery({ queryKey, meta }) {
-  const saved = await readCached(queryKey, meta.schema);
+async function restoreQuery(query) {
+  const { queryKey } = query;
+  const saved = await readCached(query);
   if (saved && queryClient.getQueryData(queryKey) === undefined) {
     queryClient.setQueryData(queryKey, saved.data, { updatedAt: saved.savedAt });
   }
@@ -24,6 +25,8 @@ export const restoreQueries = (queries) =>
       return reads.get(hash);
     }),
   );
+
+export const answerOf = (query) => queryClient.getQueryData(query.queryKey);
 
 const isRestored = (query) => restored.has(hashKey(query.queryKey));
 
@@ -43,8 +46,7 @@ export function useSavedQueries(queries, { active = true, combine } = {}) {
     queries: queries.map((query) => ({
       ...query,
       queryFn: inOwnTask(query.queryFn),
-      enabled: active && !waiting.includes(query),
-      refetchInterval: query.staleTime,
+      enabled: active && query.enabled !== false && !waiting.includes(query),
     })),
     combine,
     // Nothing is fetched until the saved answers are on show.

@@ -10,21 +10,28 @@ const keyOf = (queryKey) => PREFIX + queryKey.join(":");
 const writes = new Set();
 
 /** `{savedAt, data}`, or null for anything missing or damaged: a cache can be fetched again. */
-export async function readCached(queryKey, schema) {
+export async function readCached({ queryKey, meta: { schema, savedAs } }) {
   try {
-    const { version, savedAt, data } = JSON.parse(await AsyncStorage.getItem(keyOf(queryKey)));
+    const key = keyOf(savedAs);
+    const { version, savedAt, askedAs = key, data } = JSON.parse(await AsyncStorage.getItem(key));
     if (version !== FORMAT) return null;
-    // A time in the future would keep the entry fresh until the clock caught up.
-    return { savedAt: savedAt <= Date.now() ? Number(savedAt) : 0, data: v.parse(schema, data) };
+    // The answer to another question, or one dated ahead of the clock, shows but is asked again.
+    const isDated = askedAs === keyOf(queryKey) && savedAt <= Date.now();
+    return { savedAt: isDated ? Number(savedAt) : 0, data: v.parse(schema, data) };
   } catch {
     return null;
   }
 }
 
-export function writeCached(queryKey, data) {
-  const text = JSON.stringify({ version: FORMAT, savedAt: Date.now(), data });
+export function writeCached({ queryKey, meta: { savedAs } }, data) {
+  const text = JSON.stringify({
+    version: FORMAT,
+    savedAt: Date.now(),
+    askedAs: keyOf(queryKey),
+    data,
+  });
   if (text.length > MAX_CHARACTERS) return;
-  const write = AsyncStorage.setItem(keyOf(queryKey), text)
+  const write = AsyncStorage.setItem(keyOf(savedAs), text)
     // On a full disk the answer still lives in memory.
     .catch(() => {})
     .finally(() => writes.delete(write));

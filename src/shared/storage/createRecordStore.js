@@ -1,20 +1,18 @@
 import * as v from "valibot";
 import { create } from "zustand";
 import { persist } from "zustand/middleware";
-import { RECORD_FORMAT, recordStorage } from "./recordStorage";
+import { recordStorage, versionAfter } from "./recordStorage";
 
-/** A list that keeps its good entries when others are damaged. */
-export const salvagedList = (entry) =>
-  v.pipe(
-    v.array(v.fallback(entry, null)),
-    v.transform((entries) => entries.filter((value) => value !== null)),
-  );
+const keyOf = (name) => `record:${name}`;
 
 /**
  * A zustand store kept under its own key. `fields` maps each name to `[schema, default]`, and a
  * damaged field costs only itself. Nothing is read until `loadRecords`.
+ *
+ * `migrations[n]` turns version n + 1 into the next. A record that was once part of another names
+ * it as `formerly`, and starts from that one until it is first saved.
  */
-export function createRecordStore(name, fields) {
+export function createRecordStore(name, fields, { migrations = [], formerly } = {}) {
   const schema = v.object(
     Object.fromEntries(
       Object.entries(fields).map(([field, [rule, fallback]]) => [
@@ -25,14 +23,20 @@ export function createRecordStore(name, fields) {
   );
   return create(
     persist(() => v.parse(schema, {}), {
-      name: `record:${name}`,
-      version: RECORD_FORMAT,
-      storage: recordStorage,
+      name: keyOf(name),
+      version: versionAfter(migrations),
+      storage: recordStorage({ migrations, formerKey: formerly && keyOf(formerly) }),
       skipHydration: true,
       merge: (saved, defaults) => v.parse(v.fallback(schema, defaults), saved),
     }),
   );
 }
+
+/** For a record whose fields stood in format 1's `record:settings`, which is read but never written. */
+export const movedFromSettings = (convert = (settings) => settings) => ({
+  formerly: "settings",
+  migrations: [convert],
+});
 
 const loads = new WeakMap();
 

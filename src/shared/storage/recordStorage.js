@@ -2,7 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { showToast } from "../stores/toastStore";
 import { removeCached } from "./cacheStorage";
 
-export const RECORD_FORMAT = 1;
+export const versionAfter = (migrations) => migrations.length + 1;
 
 // A record that was never read is never written, or defaults would replace what is there.
 const opened = new Set();
@@ -34,17 +34,33 @@ async function read(key) {
   }
 }
 
-/** The storage behind zustand's `persist`, for the reader's own records. */
-export const recordStorage = {
+/** The state in today's shape, or null where `saved` is damaged or from a newer release. */
+function migrate(saved, migrations) {
+  const isKnown = Number.isInteger(saved?.version) && saved.version >= 1;
+  if (!isKnown || saved.version > versionAfter(migrations)) return null;
+  try {
+    return migrations.slice(saved.version - 1).reduce((state, step) => step(state), saved.state);
+  } catch {
+    return null;
+  }
+}
+
+/**
+ * The storage behind zustand's `persist`, for one of the reader's own records. Opening writes
+ * nothing over what it read, so a migration is safe to be killed in.
+ */
+export const recordStorage = ({ migrations, formerKey }) => ({
   async getItem(key) {
-    const text = await read(key);
-    const saved = parse(text);
-    if (text !== null && saved?.version !== RECORD_FORMAT) {
-      // Damaged, or from a newer release: set aside whole, then read as far as it goes.
-      await setMakingRoom(`${key}:set-aside`, text).catch(() => {});
+    const own = await read(key);
+    const saved = parse(own ?? (formerKey ? await read(formerKey) : null));
+    const migrated = migrate(saved, migrations);
+    if (own !== null && !migrated) {
+      // Set aside whole, then read as far as it goes.
+      await setMakingRoom(`${key}:set-aside`, own).catch(() => {});
     }
     opened.add(key);
-    return saved?.state ? { state: saved.state, version: RECORD_FORMAT } : null;
+    const state = migrated ?? saved?.state;
+    return state ? { state, version: versionAfter(migrations) } : null;
   },
 
   async setItem(key, value) {
@@ -57,4 +73,4 @@ export const recordStorage = {
   },
 
   removeItem: (key) => AsyncStorage.removeItem(key),
-};
+});

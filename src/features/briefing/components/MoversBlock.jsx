@@ -13,8 +13,8 @@ export default function MoversBlock({ markets, movers }) {
       testID="briefing-markets"
       tab="Markets"
       title={t("briefing.movers")}
-      mark={<DataMark source={markets} />}
-      below={!markets.hasAnswer && <Awaiting source={markets} failure={t("markets.failed")} />}
+      mark={<DataMark status={markets} />}
+      below={!markets.hasAnswer && <Awaiting status={markets} failure={t("markets.failed")} />}
     >
       {markets.hasAnswer && (
         <View className="flex-row flex-wrap gap-2">

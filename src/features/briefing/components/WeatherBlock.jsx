@@ -6,6 +6,7 @@ import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import { useTheme } from "../../../shared/styles/ThemeProvider";
 import ConditionIcon from "../../weather/components/ConditionIcon";
 import NoWeather from "../../weather/components/NoWeather";
+import PlaceNote from "../../weather/components/PlaceNote";
 import PlaceSheet from "../../weather/components/PlaceSheet";
 import WeatherMark from "../../weather/components/WeatherMark";
 import { describeWeather } from "../../weather/lib/describeWeather";
@@ -26,6 +27,7 @@ export default function WeatherBlock({ weather, reading }) {
         mark={<WeatherMark weather={weather} reading={reading} />}
         below={!reading && <NoWeather weather={weather} onChooseCity={chooseCity} />}
       >
+        {reading && <PlaceNote weather={weather} />}
         {reading && (
           <View className="flex-row flex-wrap items-center gap-x-3">
             <AfterLaunch width={ICON} height={ICON}>

@@ -16,22 +16,21 @@ const dayOfYear = (wall) =>
   (startOfDay(wall) - Date.UTC(new Date(wall).getUTCFullYear(), 0, 0)) / DAY;
 
 /**
- * The briefing at `now`. The screen, the notification and its preview all present this one value.
+ * The briefing at `now`, from `briefingInputs`.
+ * The screen, the notification and its preview all present this one value.
  * A part whose widget is off, or that has no data, is null or empty.
  */
-export function buildBriefing(settings, { snapshot, assets, quotes, feeds, lastSeenAt }, now) {
-  const { widgets } = settings;
+export function buildBriefing({ snapshot, outfit, assets, quotes, feeds, lastSeenAt }, now) {
   const wall = deviceWall(now);
-  const reading = widgets.weather && snapshot ? readWeather(snapshot, now) : null;
-  const shownFeeds = widgets.news ? feeds : [];
+  const reading = snapshot && readWeather(snapshot, now);
   return {
     wall,
     partOfDay: partOfDay(wall),
     dayOfYear: dayOfYear(wall),
     reading,
-    advice: reading && adviseOutfit(reading, settings),
-    movers: widgets.markets ? topMovers(assets, quotes) : [],
-    headlines: pickHeadlines(shownFeeds, now),
-    newStories: lastSeenAt ? countArticlesSince(shownFeeds, Date.parse(lastSeenAt), now) : 0,
+    advice: reading && adviseOutfit(reading, outfit),
+    movers: topMovers(assets, quotes),
+    headlines: pickHeadlines(feeds, now),
+    newStories: lastSeenAt ? countArticlesSince(feeds, Date.parse(lastSeenAt), now) : 0,
   };
 }

@@ -2,13 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import { memo, useDeferredValue } from "react";
 import Header from "../../../shared/components/layout/Header";
 import Notice from "../../../shared/components/dataState/Notice";
-import OfflineBar from "../../../shared/components/dataState/OfflineBar";
+import TroubleBar from "../../../shared/components/dataState/TroubleBar";
 import Screen from "../../../shared/components/layout/Screen";
 import ScrollBody from "../../../shared/components/layout/ScrollBody";
 import { useRefresh } from "../../../shared/hooks/useRefresh";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
-import { queryClient } from "../../../shared/queries/queryClient";
-import { configQuery } from "../../../shared/queries/configQuery";
 import Advice from "../../outfit/components/Advice";
 import StreakBadge from "../../streak/components/StreakBadge";
 import WeatherMark from "../../weather/components/WeatherMark";
@@ -18,15 +16,11 @@ import MoversBlock from "../components/MoversBlock";
 import WeatherBlock from "../components/WeatherBlock";
 import { useBriefing } from "../queries/useBriefing";
 
-const configSource = {
-  refresh: () => queryClient.refetchQueries({ queryKey: configQuery.queryKey }),
-};
-
-const Briefing = memo(function Briefing({ briefing, widgets, weather, markets, news, newsSource }) {
+const Briefing = memo(function Briefing({ briefing, widgets, weather, markets, news }) {
   const { t, date } = useLocale();
   const navigation = useNavigation();
   const { reading, advice } = briefing;
-  const refresh = useRefresh([configSource, weather, markets, newsSource]);
+  const refresh = useRefresh([...(widgets.weather ? [weather] : []), markets, news]);
 
   return (
     <Screen>
@@ -37,7 +31,7 @@ const Briefing = memo(function Briefing({ briefing, widgets, weather, markets, n
           onPress={() => navigation.navigate("Settings", { section: "streak" })}
         />
       </Header>
-      <OfflineBar sources={[...(reading ? [weather] : []), markets, newsSource]} />
+      <TroubleBar statuses={[...(reading ? [weather] : []), markets, news]} />
       <ScrollBody refreshControl={refresh.control}>
         <Hero briefing={briefing} />
         {advice && (
@@ -49,9 +43,7 @@ const Briefing = memo(function Briefing({ briefing, widgets, weather, markets, n
         )}
         {widgets.weather && <WeatherBlock weather={weather} reading={reading} />}
         {widgets.markets && <MoversBlock markets={markets} movers={briefing.movers} />}
-        {widgets.news && (
-          <HeadlinesBlock news={news} source={newsSource} headlines={briefing.headlines} />
-        )}
+        {widgets.news && <HeadlinesBlock news={news} headlines={briefing.headlines} />}
         {!Object.values(widgets).includes(true) && (
           <Notice
             message={t("briefing.noWidgets")}

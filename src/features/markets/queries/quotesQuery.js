@@ -1,19 +1,15 @@
-import * as v from "valibot";
 import { FRESH_MS } from "../../../../contract/freshness";
-import { quote } from "../../../../contract/records/quote";
-import { fetchQuotes } from "../../../shared/lib/backend";
-import { currentConfig } from "../../../shared/queries/configQuery";
-import { trackedAssets, useAssets } from "../stores/assetsStore";
+import { savedQuery } from "../../../shared/queries/savedQuery";
+import { fetchQuotes, quoteList } from "./marketsCalls";
 
-export const currentAssets = () => trackedAssets(useAssets.getState().assets, currentConfig());
-
-/** One key whatever the assets, so that editing the list offline keeps the known prices. */
-export const quotesQuery = {
-  queryKey: ["quotes"],
-  queryFn() {
-    const symbols = currentAssets().map((asset) => asset.symbol);
-    return symbols.length ? fetchQuotes(symbols) : [];
-  },
-  staleTime: FRESH_MS.quotes,
-  meta: { schema: v.array(quote) },
-};
+export function quotesQuery(assets, freshForMs = FRESH_MS.quotes) {
+  const symbols = assets.map((asset) => asset.symbol).sort();
+  return savedQuery({
+    queryKey: ["quotes", ...symbols],
+    queryFn: () => (symbols.length ? fetchQuotes(symbols) : []),
+    schema: quoteList,
+    freshForMs,
+    // Whatever the assets, so that editing the list offline keeps the known prices.
+    savedAs: ["quotes"],
+  });
+}

@@ -6,7 +6,7 @@ import DataMark from "../../../shared/components/dataState/DataMark";
 import Header from "../../../shared/components/layout/Header";
 import IconButton from "../../../shared/components/controls/IconButton";
 import Notice from "../../../shared/components/dataState/Notice";
-import OfflineBar from "../../../shared/components/dataState/OfflineBar";
+import TroubleBar from "../../../shared/components/dataState/TroubleBar";
 import Screen from "../../../shared/components/layout/Screen";
 import ScrollBody from "../../../shared/components/layout/ScrollBody";
 import Section from "../../../shared/components/layout/Section";
@@ -47,9 +47,9 @@ function Prices({ markets, onEdit }) {
   if (!markets.assets.length) {
     return <Notice message={t("markets.empty")} action={t("markets.edit")} onPress={onEdit} />;
   }
-  if (!markets.hasAnswer) return <Awaiting source={markets} failure={t("markets.failed")} />;
+  if (!markets.hasAnswer) return <Awaiting status={markets} failure={t("markets.failed")} />;
   return (
-    <Section title={t("markets.legend")} aside={<DataMark source={markets} />}>
+    <Section title={t("markets.legend")} aside={<DataMark status={markets} />}>
       <View>
         {withQuotes(markets.assets, markets.quotes).map((asset) => (
           <AssetRow key={asset.symbol} asset={asset} />
@@ -61,7 +61,7 @@ function Prices({ markets, onEdit }) {
 
 export default function MarketsScreen({ AdSlot }) {
   const { t } = useLocale();
-  const markets = useMarkets({ watched: true, active: useIsFocused() });
+  const markets = useMarkets({ active: useIsFocused() });
   const refresh = useRefresh([markets]);
   const [editSheet, edit] = useSheet(EditAssetsSheet, { assets: markets.assets });
   return (
@@ -70,7 +70,7 @@ export default function MarketsScreen({ AdSlot }) {
         {refresh.button}
         <IconButton icon="edit" label={t("markets.edit")} onPress={edit} />
       </Header>
-      <OfflineBar sources={[markets]} />
+      <TroubleBar statuses={[markets]} />
       <ScrollBody refreshControl={refresh.control}>
         <Prices markets={markets} onEdit={edit} />
         <AdSlot />

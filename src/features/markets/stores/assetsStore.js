@@ -1,7 +1,8 @@
 import * as v from "valibot";
 import { MAX_TRACKED_ASSETS } from "../../../../contract/limits";
 import { asset } from "../../../../contract/records/config";
-import { createRecordStore, salvagedList } from "../../../shared/storage/createRecordStore";
+import { createRecordStore } from "../../../shared/storage/createRecordStore";
+import { salvagedList } from "../../../shared/storage/fieldRules";
 
 const TRACKED_AT_FIRST = 5;
 

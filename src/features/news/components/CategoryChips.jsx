@@ -1,20 +1,17 @@
 import { CATEGORIES } from "../../../../contract/records/config";
 import Chips from "../../../shared/components/controls/Chips";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
-import {
-  changeSettings,
-  toggledKeepingOne,
-  useSettings,
-} from "../../../shared/stores/settingsStore";
+import { toggledKeepingOne } from "../../../shared/storage/fieldRules";
 import { showToast } from "../../../shared/stores/toastStore";
+import { useCategories } from "../stores/categoriesStore";
 
 /** Chooses the favourite categories. */
 export default function CategoryChips() {
   const { t } = useLocale();
-  const chosen = useSettings((settings) => settings.favouriteCategories);
+  const chosen = useCategories((record) => record.favouriteCategories);
   const toggle = (category) => {
     const favouriteCategories = toggledKeepingOne(CATEGORIES, chosen, category);
-    if (favouriteCategories) changeSettings({ favouriteCategories });
+    if (favouriteCategories) useCategories.setState({ favouriteCategories });
     else showToast({ key: "news.keepOne" });
   };
   return (

@@ -2,14 +2,16 @@ import Awaiting from "../../../shared/components/dataState/Awaiting";
 import Notice from "../../../shared/components/dataState/Notice";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 
-export default function NoArticles({ news, source }) {
+export default function NoArticles({ status }) {
   const { t } = useLocale();
-  if (!news.isEmptyAnswer) return <Awaiting source={source} failure={t("news.failed")} />;
+  if (!status.isEmptyAnswer || status.isClockWrong) {
+    return <Awaiting status={status} failure={t("news.failed")} />;
+  }
   return (
     <Notice
       message={t("news.quiet")}
       action={t("common.refresh")}
-      onPress={() => source.refresh()}
+      onPress={() => status.refresh()}
     />
   );
 }

@@ -20,7 +20,7 @@ export function dateItems(items, known, now) {
   });
 }
 
-/** The newest articles of `feeds`, each `{source, answer}`: one per link, none over 7 days old. */
+/** The newest articles of `feeds`, each `{subscription, answer}`: one per link, none over 7 days old. */
 export function mergeArticles(feeds, now, limit = MAX_ARTICLES) {
   const oldest = iso(now - MAX_ARTICLE_AGE_MS);
   const byLink = new Map();
@@ -33,11 +33,11 @@ export function mergeArticles(feeds, now, limit = MAX_ARTICLES) {
   return [...byLink.values()]
     .sort((a, b) => newestFirst(a.item, b.item))
     .slice(0, limit)
-    .map(({ item, feed: { source, answer } }) => ({
+    .map(({ item, feed: { subscription, answer } }) => ({
       ...item,
-      source: source.title || answer.title || new URL(source.url).hostname,
-      category: source.category,
-      feedId: source.feedId ?? null,
+      source: subscription.title || answer.title || new URL(subscription.url).hostname,
+      category: subscription.category,
+      feedId: subscription.feedId ?? null,
       sample: answer.sample,
       stale: answer.stale,
       fetchedAt: answer.fetchedAt,
@@ -45,9 +45,9 @@ export function mergeArticles(feeds, now, limit = MAX_ARTICLES) {
 }
 
 const perCategory = (feeds, now, limit) =>
-  [...new Set(feeds.map(({ source }) => source.category))].map((category) =>
+  [...new Set(feeds.map(({ subscription }) => subscription.category))].map((category) =>
     mergeArticles(
-      feeds.filter(({ source }) => source.category === category),
+      feeds.filter(({ subscription }) => subscription.category === category),
       now,
       limit,
     ),

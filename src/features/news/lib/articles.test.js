@@ -8,7 +8,7 @@ const item = (link, hoursAgo) => ({
   publishedAt: hoursAgo === null ? null : new Date(NOW - hoursAgo * HOUR).toISOString(),
 });
 const feed = (category, items) => ({
-  source: { category, url: "https://site.example/rss" },
+  subscription: { category, url: "https://site.example/rss" },
   answer: { title: "", items },
 });
 const links = (articles) => articles.map(({ link }) => link);

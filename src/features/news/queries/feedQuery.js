@@ -3,12 +3,13 @@ import * as v from "valibot";
 import { FRESH_MS } from "../../../../contract/freshness";
 import { feedAnswer } from "../../../../contract/records/feed";
 import { instant } from "../../../../contract/records/fields";
-import { fetchFeed } from "../../../shared/lib/backend";
 import { removeCached } from "../../../shared/storage/cacheStorage";
 import { queryClient } from "../../../shared/queries/queryClient";
+import { savedQuery } from "../../../shared/queries/savedQuery";
 import { dateItems } from "../lib/articles";
 import { fetchProblem } from "../lib/customFeedRules";
 import { updateFeed } from "../stores/feedsStore";
+import { fetchFeed } from "./newsCalls";
 
 const ALL_FEEDS = ["feed"];
 
@@ -52,16 +53,13 @@ async function loadFeed({ queryKey }) {
 }
 
 /** One query a feed, so that a dead or slow one holds up no other. */
-export const feedQuery = ({ url }) => ({
-  queryKey: [...ALL_FEEDS, url],
-  queryFn: loadFeed,
-  staleTime: FRESH_MS.news,
-  meta: { schema: savedFeed },
-});
-
-/** The `{source, answer}` of each source that has an answer. */
-export const answeredFeeds = (sources, answers) =>
-  sources.flatMap((source, index) => (answers[index] ? { source, answer: answers[index] } : []));
+export const feedQuery = ({ url }) =>
+  savedQuery({
+    queryKey: [...ALL_FEEDS, url],
+    queryFn: loadFeed,
+    schema: savedFeed,
+    freshForMs: FRESH_MS.news,
+  });
 
 export function clearNewsCache() {
   queryClient.removeQueries({ queryKey: ALL_FEEDS });

@@ -6,17 +6,17 @@ import DataMark from "../../../shared/components/dataState/DataMark";
 import Header from "../../../shared/components/layout/Header";
 import IconButton from "../../../shared/components/controls/IconButton";
 import Notice from "../../../shared/components/dataState/Notice";
-import OfflineBar from "../../../shared/components/dataState/OfflineBar";
+import TroubleBar from "../../../shared/components/dataState/TroubleBar";
 import Screen from "../../../shared/components/layout/Screen";
 import { useRefresh } from "../../../shared/hooks/useRefresh";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import { useConfigQuery } from "../../../shared/queries/configQuery";
 import { useNow } from "../../../shared/stores/clockStore";
-import { useSettings } from "../../../shared/stores/settingsStore";
 import ArticleRow from "../components/ArticleRow";
 import NoArticles from "../components/NoArticles";
 import { mergeArticles } from "../lib/articles";
-import { useNews } from "../queries/useNews";
+import { newsStatus, useNews } from "../queries/useNews";
+import { useCategories } from "../stores/categoriesStore";
 
 const LIST_PADDING = { paddingHorizontal: 20, paddingBottom: 24 };
 
@@ -26,8 +26,8 @@ const News = memo(function News({ AdSlot, chips, category, news, pick }) {
   const navigation = useNavigation();
   const { adEveryN } = useConfigQuery().config;
   const articles = useMemo(() => mergeArticles(news.feeds, now), [news.feeds, now]);
-  const source = news.describe(articles);
-  const refresh = useRefresh([source]);
+  const status = newsStatus(news, articles);
+  const refresh = useRefresh([status]);
   const manageFeeds = () => navigation.navigate("Feeds");
 
   const renderArticle = ({ item, index }) => (
@@ -43,10 +43,10 @@ const News = memo(function News({ AdSlot, chips, category, news, pick }) {
     </>
   );
   const whenEmpty =
-    category === "custom" && !news.hasSources ? (
+    category === "custom" && news.results.length === 0 ? (
       <Notice message={t("news.noFeeds")} action={t("feeds.manage")} onPress={manageFeeds} />
     ) : (
-      <NoArticles news={news} source={source} />
+      <NoArticles status={status} />
     );
 
   return (
@@ -55,7 +55,7 @@ const News = memo(function News({ AdSlot, chips, category, news, pick }) {
         {refresh.button}
         <IconButton icon="plus" label={t("feeds.manage")} onPress={manageFeeds} />
       </Header>
-      <OfflineBar sources={[source]} />
+      <TroubleBar statuses={[status]} />
       <View className="py-2">
         <ScrollView horizontal showsHorizontalScrollIndicator={false}>
           <View className="px-margin">
@@ -80,7 +80,7 @@ const News = memo(function News({ AdSlot, chips, category, news, pick }) {
         windowSize={7}
         contentContainerStyle={LIST_PADDING}
         refreshControl={refresh.control}
-        ListHeaderComponent={<DataMark source={source} />}
+        ListHeaderComponent={<DataMark status={status} />}
         ListEmptyComponent={whenEmpty}
       />
     </Screen>
@@ -88,11 +88,10 @@ const News = memo(function News({ AdSlot, chips, category, news, pick }) {
 });
 
 export default function NewsScreen({ AdSlot }) {
-  const chips = [...useSettings((settings) => settings.favouriteCategories), "custom"];
+  const chips = [...useCategories((record) => record.favouriteCategories), "custom"];
   const [picked, pick] = useState(null);
   const category = chips.includes(picked) ? picked : chips[0];
-  const categories = useMemo(() => (category === "custom" ? category : [category]), [category]);
-  const news = useNews(categories, { active: useIsFocused() });
+  const news = useNews(category, { active: useIsFocused() });
   // Deferred, so that an answer that arrives never blocks a tap or a scroll.
   return <News {...useDeferredValue({ chips, category, news })} AdSlot={AdSlot} pick={pick} />;
 }

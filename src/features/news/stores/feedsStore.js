@@ -1,6 +1,7 @@
 import * as v from "valibot";
 import { instant, webUrl } from "../../../../contract/records/fields";
-import { createRecordStore, salvagedList } from "../../../shared/storage/createRecordStore";
+import { createRecordStore } from "../../../shared/storage/createRecordStore";
+import { salvagedList } from "../../../shared/storage/fieldRules";
 import { checkNewFeed } from "../lib/customFeedRules";
 
 const customFeed = v.object({

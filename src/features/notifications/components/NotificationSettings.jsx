@@ -9,7 +9,7 @@ import SwitchRow from "../../../shared/components/controls/SwitchRow";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import { startOfDay } from "../../../shared/lib/wallClock";
 import { useNow } from "../../../shared/stores/clockStore";
-import { changeSettings, useSettings } from "../../../shared/stores/settingsStore";
+import { changeSchedule, useSchedule } from "../stores/scheduleStore";
 import { askForNotifications } from "../lib/device/permission";
 import { sendTest } from "../lib/sendTest";
 import { syncSchedule } from "../lib/planning/syncSchedule";
@@ -84,7 +84,7 @@ function Details() {
 
 export default function NotificationSettings() {
   const { t } = useLocale();
-  const isOn = useSettings((settings) => settings.notifyEnabled);
+  const isOn = useSchedule((schedule) => schedule.notifyEnabled);
   const nextDue = useNextDue();
   return (
     <View className="gap-1">
@@ -92,7 +92,7 @@ export default function NotificationSettings() {
         label={t("notifications.switch")}
         hint={isOn && nextDue}
         value={isOn}
-        onChange={(on) => (on ? askForNotifications() : changeSettings({ notifyEnabled: false }))}
+        onChange={(on) => (on ? askForNotifications() : changeSchedule({ notifyEnabled: false }))}
       />
       {isOn ? <Details /> : <PermissionHint />}
     </View>

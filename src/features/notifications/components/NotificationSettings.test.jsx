@@ -4,7 +4,7 @@ import LocaleProvider from "../../../shared/i18n/LocaleProvider";
 import { ClockProvider, tickClock } from "../../../shared/stores/clockStore";
 import { changeSettings, useSettings } from "../../../shared/stores/settingsStore";
 import ThemeProvider from "../../../shared/styles/ThemeProvider";
-import { loadSavedBriefing } from "../../briefing/lib/savedBriefing";
+import { loadSavedBriefing } from "../../briefing/queries/savedBriefing";
 import { notifier } from "../lib/device/notifier";
 import { syncSchedule } from "../lib/planning/syncSchedule";
 import NotificationSettings from "./NotificationSettings";

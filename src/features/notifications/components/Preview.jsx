@@ -3,7 +3,8 @@ import { Image, View } from "react-native";
 import Copy from "../../../shared/components/basics/Copy";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import { useNow } from "../../../shared/stores/clockStore";
-import { textAt, watchInputs } from "../lib/wording/currentText";
+import { watchInputs } from "../../briefing/queries/savedBriefing";
+import { textAt } from "../lib/wording/currentText";
 
 const APP_ICON = require("../../../shared/assets/images/favicon.png");
 

@@ -4,12 +4,9 @@ import Chips from "../../../shared/components/controls/Chips";
 import SwitchRow from "../../../shared/components/controls/SwitchRow";
 import TimeRow from "../../../shared/components/controls/TimeRow";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
-import {
-  changeSettings,
-  toggledKeepingOne,
-  useSettings,
-  WEEKDAYS,
-} from "../../../shared/stores/settingsStore";
+import { WEEKDAYS } from "../../../shared/lib/wallClock";
+import { toggledKeepingOne } from "../../../shared/storage/fieldRules";
+import { changeSchedule, useSchedule } from "../stores/scheduleStore";
 import { showToast } from "../../../shared/stores/toastStore";
 import { WEEKEND } from "../lib/planning/slots";
 
@@ -18,16 +15,16 @@ const A_SUNDAY = Date.UTC(2026, 0, 4);
 const DAY_ROWS = { week: WEEKDAYS.filter((day) => !WEEKEND.includes(day)), weekend: WEEKEND };
 
 function toggleDay(day) {
-  const notifyDays = toggledKeepingOne(WEEKDAYS, useSettings.getState().notifyDays, day);
-  if (notifyDays) changeSettings({ notifyDays });
+  const notifyDays = toggledKeepingOne(WEEKDAYS, useSchedule.getState().notifyDays, day);
+  if (notifyDays) changeSchedule({ notifyDays });
   else showToast({ key: "notifications.keepOneDay" });
 }
 
 export default function ScheduleRows() {
   const { t, weekday } = useLocale();
-  const notifyTime = useSettings((settings) => settings.notifyTime);
-  const notifyDays = useSettings((settings) => settings.notifyDays);
-  const weekendTime = useSettings((settings) => settings.weekendTime);
+  const notifyTime = useSchedule((schedule) => schedule.notifyTime);
+  const notifyDays = useSchedule((schedule) => schedule.notifyDays);
+  const weekendTime = useSchedule((schedule) => schedule.weekendTime);
   const hasWeekend = WEEKEND.some((day) => notifyDays.includes(day));
 
   return (
@@ -35,7 +32,7 @@ export default function ScheduleRows() {
       <TimeRow
         label={t("notifications.time")}
         value={notifyTime}
-        onChange={(time) => changeSettings({ notifyTime: time })}
+        onChange={(time) => changeSchedule({ notifyTime: time })}
       />
       <View className="flex-row flex-wrap gap-1 py-2">
         {Object.entries(DAY_ROWS).map(([name, days]) => (
@@ -57,14 +54,14 @@ export default function ScheduleRows() {
         <SwitchRow
           label={t("notifications.weekendSwitch")}
           value={weekendTime !== null}
-          onChange={(on) => changeSettings({ weekendTime: on ? notifyTime : null })}
+          onChange={(on) => changeSchedule({ weekendTime: on ? notifyTime : null })}
         />
       )}
       {hasWeekend && weekendTime !== null && (
         <TimeRow
           label={t("notifications.weekendTime")}
           value={weekendTime}
-          onChange={(time) => changeSettings({ weekendTime: time })}
+          onChange={(time) => changeSchedule({ weekendTime: time })}
         />
       )}
     </View>

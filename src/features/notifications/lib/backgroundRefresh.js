@@ -2,8 +2,8 @@ import { HOUR, MINUTE, SECOND } from "../../../../contract/time";
 import { cacheWritesSettled } from "../../../shared/storage/cacheStorage";
 import { queryClient } from "../../../shared/queries/queryClient";
 import { configQuery } from "../../../shared/queries/configQuery";
-import { useSettings } from "../../../shared/stores/settingsStore";
-import { briefingQueries } from "../../briefing/lib/savedBriefing";
+import { currentQueries } from "../../briefing/queries/savedBriefing";
+import { useWidgets } from "../../briefing/stores/widgetsStore";
 import { useLedger } from "../stores/ledgerStore";
 import { useStatus } from "../stores/statusStore";
 import { dataFor } from "./wording/currentText";
@@ -26,7 +26,7 @@ function within(limitMs, work) {
 
 /** Which widgets are worth fetching for a delivery at `at`. */
 function widgetsToFetch(at, now) {
-  const { widgets } = useSettings.getState();
+  const widgets = useWidgets.getState();
   if (at - now <= ALL_FIGURES_MS) return widgets;
   if (at - now > FORECAST_MS) return {};
   const { snapshot } = dataFor(at);
@@ -38,8 +38,9 @@ async function fetchWidgets({ weather, markets, news }) {
   const answered = [];
   const load = (query) =>
     queryClient.fetchQuery({ ...query, staleTime: 0 }).then(() => answered.push(query));
-  const forecasts = briefingQueries({ weather });
-  const others = markets || news ? [configQuery, ...briefingQueries({ markets, news })] : [];
+  const needed = currentQueries();
+  const forecasts = weather ? needed.weather.slice(0, 1) : [];
+  const others = markets || news ? [configQuery, ...needed.markets, ...needed.news] : [];
   const queries = [...forecasts, ...others];
   if (!queries.length) return "noData";
 

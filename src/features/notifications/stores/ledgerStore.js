@@ -1,6 +1,7 @@
 import * as v from "valibot";
 import { calendarDate } from "../../../../contract/records/fields";
-import { createRecordStore, salvagedList } from "../../../shared/storage/createRecordStore";
+import { createRecordStore } from "../../../shared/storage/createRecordStore";
+import { salvagedList } from "../../../shared/storage/fieldRules";
 
 const entry = v.object({ id: v.string(), date: calendarDate, time: v.string(), at: v.number() });
 

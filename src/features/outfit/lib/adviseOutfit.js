@@ -1,6 +1,6 @@
 import { bandFor } from "./bands";
 import { findingsFor, WINDY_OVER_KPH } from "./findings";
-import { dayAfter, hoursOf, outingAt } from "./hoursOut";
+import { dayAfter, hoursOf, outingAt, USUAL_HOURS } from "./hoursOut";
 
 const EXTRA_FOR = {
   rain: "umbrella",
@@ -49,7 +49,7 @@ export function adviseOutfit(reading, { hoursOut, comfort }) {
     feelsOf: (hour) => (current.feelsLikeC === null ? hour.tempC : hour.feelsLikeC),
   };
 
-  const outing = outingAt(reading.wall, hoursOut);
+  const outing = outingAt(reading.wall, hoursOut ?? USUAL_HOURS);
   const isOver = reading.wall >= outing.end;
   const found = isOver ? [] : findingsFor(hoursOf(outing, reading.hours), band, context);
   const isFound = (form) => found.some(({ kind }) => kind === form);

@@ -1,6 +1,8 @@
 import { DAY, HOUR } from "../../../../contract/time";
 import { startOfDay, timeOfDay } from "../../../shared/lib/wallClock";
 
+export const USUAL_HOURS = { from: "08:00", to: "20:00" };
+
 /**
  * The outing that is under way at `wall`, else the one that starts on that day, as wall values.
  * An end at or before the start falls on the next day.

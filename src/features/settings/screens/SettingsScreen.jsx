@@ -8,25 +8,21 @@ import Row from "../../../shared/components/controls/Row";
 import Screen from "../../../shared/components/layout/Screen";
 import ScrollBody from "../../../shared/components/layout/ScrollBody";
 import Section from "../../../shared/components/layout/Section";
-import SettingChips from "../../../shared/components/controls/ChoiceChips";
+import ChoiceChips from "../../../shared/components/controls/ChoiceChips";
 import SwitchRow from "../../../shared/components/controls/SwitchRow";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
-import {
-  APPEARANCES,
-  changeSettings,
-  TEMP_UNITS,
-  useSettings,
-  WIDGETS,
-} from "../../../shared/stores/settingsStore";
+import { APPEARANCES, useSettings } from "../../../shared/stores/settingsStore";
+import { useWidgets, WIDGETS } from "../../briefing/stores/widgetsStore";
 import CategoryChips from "../../news/components/CategoryChips";
 import NotificationSettings from "../../notifications/components/NotificationSettings";
 import OutfitSettings from "../../outfit/components/OutfitSettings";
 import StreakDetails from "../../streak/components/StreakDetails";
 import ThemeGrid from "../../streak/components/ThemeGrid";
+import UnitSettings from "../../weather/components/UnitSettings";
 
 function WidgetSwitches() {
   const { t } = useLocale();
-  const widgets = useSettings((settings) => settings.widgets);
+  const widgets = useWidgets();
   return (
     <View>
       {WIDGETS.map((widget) => (
@@ -34,7 +30,7 @@ function WidgetSwitches() {
           key={widget}
           label={t(`tabs.${widget}`)}
           value={widgets[widget]}
-          onChange={(on) => changeSettings({ widgets: { ...widgets, [widget]: on } })}
+          onChange={(on) => useWidgets.setState({ [widget]: on })}
         />
       ))}
     </View>
@@ -74,9 +70,9 @@ export default function SettingsScreen() {
         </Section>
         <Section title={t("settings.display")}>
           <View>
-            <SettingChips setting="language" values={LANGUAGES} />
-            <SettingChips setting="tempUnit" values={TEMP_UNITS} />
-            <SettingChips setting="appearance" values={APPEARANCES} />
+            <ChoiceChips record={useSettings} field="language" values={LANGUAGES} />
+            <UnitSettings />
+            <ChoiceChips record={useSettings} field="appearance" values={APPEARANCES} />
           </View>
         </Section>
         <Section title={t("settings.theme")}>

@@ -2,19 +2,20 @@ import { Keyboard, View } from "react-native";
 import { LANGUAGES } from "../../../../contract/records/fields";
 import Copy from "../../../shared/components/basics/Copy";
 import Icon from "../../../shared/components/basics/Icon";
-import SettingChips from "../../../shared/components/controls/ChoiceChips";
+import ChoiceChips from "../../../shared/components/controls/ChoiceChips";
 import TimeRow from "../../../shared/components/controls/TimeRow";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
-import { APPEARANCES, changeSettings, useSettings } from "../../../shared/stores/settingsStore";
+import { APPEARANCES, useSettings } from "../../../shared/stores/settingsStore";
 import CategoryChips from "../../news/components/CategoryChips";
+import { changeSchedule, useSchedule } from "../../notifications/stores/scheduleStore";
 import PlacePicker from "../../weather/components/PlacePicker";
 import { useWeather } from "../../weather/queries/useWeather";
 
 export function WelcomeStep() {
   return (
     <View>
-      <SettingChips setting="language" values={LANGUAGES} />
-      <SettingChips setting="appearance" values={APPEARANCES} />
+      <ChoiceChips record={useSettings} field="language" values={LANGUAGES} />
+      <ChoiceChips record={useSettings} field="appearance" values={APPEARANCES} />
     </View>
   );
 }
@@ -39,14 +40,14 @@ export function PlaceStep() {
 
 export function InterestsStep() {
   const { t } = useLocale();
-  const notifyTime = useSettings((settings) => settings.notifyTime);
+  const notifyTime = useSchedule((schedule) => schedule.notifyTime);
   return (
     <View className="gap-4">
       <CategoryChips />
       <TimeRow
         label={t("setup.notifyAt")}
         value={notifyTime}
-        onChange={(time) => changeSettings({ notifyTime: time })}
+        onChange={(time) => changeSchedule({ notifyTime: time })}
       />
     </View>
   );

@@ -1,7 +1,8 @@
 import * as v from "valibot";
 import { calendarDate, instant } from "../../../../contract/records/fields";
 import { deviceOffset } from "../../../shared/lib/wallClock";
-import { createRecordStore, salvagedList } from "../../../shared/storage/createRecordStore";
+import { createRecordStore } from "../../../shared/storage/createRecordStore";
+import { salvagedList } from "../../../shared/storage/fieldRules";
 import { showToast } from "../../../shared/stores/toastStore";
 import { advanceStreak, newlyEarned, rewardsOf } from "../lib/streakRules";
 
@@ -25,9 +26,12 @@ export function recordOpen(now) {
   if (next !== streak) useStreak.setState(next);
 }
 
+export const rewardsDue = (config) =>
+  newlyEarned(rewardsOf(config), useStreak.getState().best, useUnlocks.getState().unlocked);
+
 export function grantRewards(config, now) {
   const { unlocked } = useUnlocks.getState();
-  const earned = newlyEarned(rewardsOf(config), useStreak.getState().best, unlocked);
+  const earned = rewardsDue(config);
   if (!earned.length) return;
   const unlockedAt = new Date(now).toISOString();
   useUnlocks.setState({

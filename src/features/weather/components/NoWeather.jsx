@@ -4,11 +4,11 @@ import { useLocale } from "../../../shared/i18n/LocaleProvider";
 
 export default function NoWeather({ weather, onChooseCity }) {
   const { t } = useLocale();
-  if (!weather.needsPlace) return <Awaiting source={weather} failure={t("weather.failed")} />;
+  if (!weather.needsPlace) return <Awaiting status={weather} failure={t("weather.failed")} />;
   return (
     <Notice
-      message={t("weather.needsCity")}
-      action={t("weather.chooseCity")}
+      message={t("places.needsCity")}
+      action={t("places.chooseCity")}
       onPress={onChooseCity}
     />
   );

@@ -7,9 +7,9 @@ import Field from "../../../shared/components/controls/Field";
 import Notice from "../../../shared/components/dataState/Notice";
 import Row from "../../../shared/components/controls/Row";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
-import { changeSettings } from "../../../shared/stores/settingsStore";
 import { switchToGps } from "../lib/locate";
 import { usePlaceSearch } from "../queries/usePlaceSearch";
+import { usePlace } from "../stores/placeStore";
 import { useLocating } from "../stores/positionStore";
 
 function Matches({ search, onPick }) {
@@ -17,7 +17,7 @@ function Matches({ search, onPick }) {
   if (search?.isError) {
     return (
       <Notice
-        message={t("weather.search.failed")}
+        message={t("places.search.failed")}
         action={t("common.retry")}
         onPress={() => search.refetch()}
       />
@@ -27,7 +27,7 @@ function Matches({ search, onPick }) {
     const state = !search ? "hint" : search.isFetching ? "searching" : "none";
     return (
       <Copy role="status" variant="small" tone="muted">
-        {t(`weather.search.${state}`)}
+        {t(`places.search.${state}`)}
       </Copy>
     );
   }
@@ -64,7 +64,7 @@ export default function PlacePicker({ onChosen, locateTestID }) {
     else setProblem(outcome);
   };
   const pick = (manualPlace) => {
-    changeSettings({ locationMode: "manual", manualPlace });
+    usePlace.setState({ locationMode: "manual", manualPlace });
     finish();
   };
 
@@ -74,17 +74,17 @@ export default function PlacePicker({ onChosen, locateTestID }) {
         testID={locateTestID}
         kind="outline"
         icon="locate"
-        label={t(isLocating ? "weather.locating" : "weather.useLocation")}
+        label={t(isLocating ? "places.locating" : "places.useLocation")}
         disabled={isLocating}
         onPress={locate}
       />
       {problem && (
         <Copy role="alert" variant="small" tone="down">
-          {t(`weather.location.${problem}`)}
+          {t(`places.location.${problem}`)}
         </Copy>
       )}
       <Field
-        label={t("weather.search.label")}
+        label={t("places.search.label")}
         value={text}
         onChangeText={setText}
         maxLength={MAX_PLACE_QUERY}

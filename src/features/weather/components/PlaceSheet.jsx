@@ -5,7 +5,7 @@ import PlacePicker from "./PlacePicker";
 export default function PlaceSheet({ onClose }) {
   const { t } = useLocale();
   return (
-    <Sheet title={t("weather.chooseCity")} onClose={onClose}>
+    <Sheet title={t("places.chooseCity")} onClose={onClose}>
       <PlacePicker onChosen={onClose} />
     </Sheet>
   );

@@ -5,5 +5,5 @@ export default function WeatherMark({ weather, reading, tone }) {
   const { t } = useLocale();
   if (!reading) return null;
   const also = reading.current.isForecast && t("weather.forecastNow");
-  return <DataMark source={weather} tone={tone} also={also} />;
+  return <DataMark status={weather} tone={tone} also={also} />;
 }

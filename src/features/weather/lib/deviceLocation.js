@@ -5,7 +5,13 @@ import { MINUTE, SECOND } from "../../../../contract/time";
 export const GPS_TIMEOUT_MS = 15 * SECOND;
 
 const rounded = (fix) =>
-  fix && { lat: roundCoordinate(fix.coords.latitude), lon: roundCoordinate(fix.coords.longitude) };
+  fix && {
+    position: {
+      lat: roundCoordinate(fix.coords.latitude),
+      lon: roundCoordinate(fix.coords.longitude),
+    },
+    locatedAt: fix.timestamp,
+  };
 
 /** "granted", "denied" or "undetermined". Only `ask` may show the system's prompt. */
 export async function locationPermission({ ask }) {
@@ -15,8 +21,8 @@ export async function locationPermission({ ask }) {
   return (await request().catch(() => ({ status: "undetermined" }))).status;
 }
 
-/** A fresh position, or null when there is none within the timeout. */
-export function freshPosition({ ask }) {
+/** A fresh `{position, locatedAt}`, or null when there is none within the timeout. */
+export function freshFix({ ask }) {
   // The library has no timeout of its own, and can hang.
   return new Promise((resolve) => {
     const timer = setTimeout(() => resolve(null), GPS_TIMEOUT_MS);
@@ -32,5 +38,4 @@ export function freshPosition({ ask }) {
   });
 }
 
-export const lastKnownPosition = () =>
-  Location.getLastKnownPositionAsync().then(rounded, () => null);
+export const lastKnownFix = () => Location.getLastKnownPositionAsync().then(rounded, () => null);

@@ -1,59 +1,72 @@
-import { queryClient } from "../../../shared/queries/queryClient";
-import { changeSettings, useSettings } from "../../../shared/stores/settingsStore";
+import { MINUTE } from "../../../../contract/time";
+import { answerOf, restoreQueries } from "../../../shared/queries/savedQueries";
+import { useSettings } from "../../../shared/stores/settingsStore";
 import { weatherQuery } from "../queries/weatherQuery";
+import { usePlace } from "../stores/placeStore";
 import { useLocating, usePosition } from "../stores/positionStore";
-import { freshPosition, lastKnownPosition, locationPermission } from "./deviceLocation";
+import { freshFix, lastKnownFix, locationPermission } from "./deviceLocation";
 
 // About 2 km. A smaller move has the same weather, and would only throw its cache away.
 const SAME_PLACE_DEGREES = 0.025;
+const STILL_THERE_MS = 30 * MINUTE;
 
 const isNear = (a, b) =>
   Math.abs(a.lat - b.lat) < SAME_PLACE_DEGREES && Math.abs(a.lon - b.lon) < SAME_PLACE_DEGREES;
 
+async function saveFix({ position, locatedAt }) {
+  const saved = usePosition.getState();
+  if (!saved.position) return usePosition.setState({ position, locatedAt });
+  if (isNear(saved.position, position)) return usePosition.setState({ locatedAt });
+
+  const query = weatherQuery(saved.position);
+  await restoreQueries([query]);
+  const former = answerOf(query) ? saved.position : saved.former;
+  const isBack = former && isNear(former, position);
+  return usePosition.setState({
+    position: isBack ? former : position,
+    former: isBack ? null : former,
+    locatedAt,
+  });
+}
+
+/** Resolves to why there is no current position, or to null where there is one. */
 async function updatePosition({ ask }) {
-  const saved = usePosition.getState().position;
+  const saved = usePosition.getState();
   const permission = await locationPermission({ ask });
-  if (permission === "denied" && saved) usePosition.setState({ position: null });
+  if (permission === "denied" && saved.position) {
+    usePosition.setState(usePosition.getInitialState());
+  }
   if (permission !== "granted") return permission === "denied" ? "denied" : "unavailable";
 
-  const position = (await freshPosition({ ask })) ?? (await lastKnownPosition()) ?? saved;
-  if (!position) return "unavailable";
-  if (saved && isNear(saved, position)) return "found";
-
-  if (saved && !ask) {
-    // Unasked, the old city stays on screen, under its own name, until the new one has weather.
-    const query = weatherQuery(position);
-    await queryClient.prefetchQuery(query);
-    if (!queryClient.getQueryData(query.queryKey)) return "found";
-  }
-  usePosition.setState({ position });
-  return "found";
+  const fresh = await freshFix({ ask });
+  const fix = fresh ?? (await lastKnownFix());
+  // The system's last fix may be older than the app's own.
+  if (fresh || fix?.locatedAt > (saved.locatedAt ?? 0)) await saveFix(fix);
+  return fresh || Date.now() - fix?.locatedAt < STILL_THERE_MS ? null : "unavailable";
 }
 
 async function locate(options) {
   useLocating.setState({ isLocating: true });
-  try {
-    return await updatePosition(options);
-  } finally {
-    useLocating.setState({ isLocating: false });
-  }
+  const problem = await updatePosition(options);
+  useLocating.setState({ isLocating: false, problem });
+  return problem;
 }
 
-/** The reader asked for their position. Resolves to "found", "denied" or "unavailable". */
+/**
+ * The reader asked for their position. Resolves to "found", also for a last known one, which
+ * PlaceNote then explains; else to "denied" or "unavailable".
+ */
 export async function switchToGps() {
-  const { manualPlace } = useSettings.getState();
-  const outcome = await locate({ ask: true });
+  const { manualPlace } = usePlace.getState();
+  const problem = await locate({ ask: true });
+  if (!usePosition.getState().position) return problem;
   // A city chosen while the GPS was still searching is the later wish.
-  if (outcome === "found" && useSettings.getState().manualPlace === manualPlace) {
-    changeSettings({ locationMode: "gps" });
-  }
-  return outcome;
+  if (usePlace.getState().manualPlace === manualPlace) usePlace.setState({ locationMode: "gps" });
+  return "found";
 }
 
 /** Follows a reader who has moved. Never prompts. */
 export async function followPosition() {
-  const { locationMode, onboarded } = useSettings.getState();
-  if (onboarded && locationMode === "gps" && !useLocating.getState().isLocating) {
-    await locate({ ask: false });
-  }
+  const isWanted = useSettings.getState().onboarded && usePlace.getState().locationMode === "gps";
+  if (isWanted && !useLocating.getState().isLocating) await locate({ ask: false });
 }

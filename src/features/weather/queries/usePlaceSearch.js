@@ -1,7 +1,7 @@
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { MIN_PLACE_QUERY } from "../../../../contract/limits";
 import { MINUTE } from "../../../../contract/time";
-import { fetchPlaces } from "../../../shared/lib/backend";
+import { fetchPlaces } from "./weatherCalls";
 
 /** Each text is its own query, so a late answer cannot replace a newer one. */
 export function usePlaceSearch(typed, language) {

@@ -1,42 +1,41 @@
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
-import { describeSource } from "../../../shared/queries/dataStatus";
+import { dataStatus } from "../../../shared/queries/dataStatus";
 import { useSavedQueries } from "../../../shared/queries/savedQueries";
-import { useSettings } from "../../../shared/stores/settingsStore";
 import { followPosition } from "../lib/locate";
+import { placeName, placeShown, placesOf } from "../lib/placeShown";
 import { OBSERVED_FOR_MS } from "../lib/readWeather";
-import { choosePlace, useLocating, usePosition } from "../stores/positionStore";
-import { weatherQuery } from "./weatherQuery";
+import { usePlace } from "../stores/placeStore";
+import { useLocating, usePosition } from "../stores/positionStore";
+import { weatherQueries } from "./weatherQuery";
 
-export function useWeather({ enabled = true } = {}) {
-  const { t, language } = useLocale();
-  const position = usePosition((state) => state.position);
-  const place = useSettings((settings) => choosePlace(settings, position));
+/** What a screen needs of the `placeShown`, given the results of its `weatherQueries`. */
+export function useWeatherStatus(shown, results) {
+  const locale = useLocale();
+  const { place, snapshot, isFormerPlace } = shown;
   const awaitsPlace = useLocating((state) => state.isLocating && !place);
-  const results = useSavedQueries(enabled && place ? [weatherQuery(place)] : []);
-  const snapshot = results[0]?.data ?? null;
-  const source = describeSource({
-    results,
-    answers: snapshot ? [snapshot] : [],
+  const status = dataStatus({
+    results: results.slice(0, 1),
+    shown: snapshot ? [snapshot] : [],
     currentForMs: OBSERVED_FOR_MS,
   });
-
-  const placeName =
-    place?.names?.[language] ??
-    place?.name ??
-    snapshot?.placeNames?.[language] ??
-    snapshot?.placeName ??
-    (place && t("weather.here"));
-
   return {
-    ...source,
+    ...status,
     snapshot,
-    placeName,
+    isFormerPlace,
+    placeName: placeName(shown, locale),
     needsPlace: !place && !awaitsPlace,
-    isLoading: source.isLoading || awaitsPlace,
+    isLoading: status.isLoading || awaitsPlace,
     refresh() {
       // Not awaited: a GPS can take far longer than the weather.
-      if (enabled) followPosition();
-      return source.refresh();
+      followPosition();
+      return status.refresh();
     },
   };
+}
+
+export function useWeather() {
+  const places = placesOf(usePlace(), usePosition());
+  const results = useSavedQueries(weatherQueries(places));
+  const snapshots = results.map((result) => result.data);
+  return useWeatherStatus(placeShown(places, snapshots), results);
 }

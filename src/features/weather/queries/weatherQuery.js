@@ -1,12 +1,17 @@
 import { FRESH_MS } from "../../../../contract/freshness";
 import { weatherSnapshot } from "../../../../contract/records/weather";
-import { fetchWeather } from "../../../shared/lib/backend";
-import { useSettings } from "../../../shared/stores/settingsStore";
+import { savedQuery } from "../../../shared/queries/savedQuery";
+import { fetchWeather } from "./weatherCalls";
 
 /** Keyed by place alone: an answer serves both languages, so switching works offline. */
-export const weatherQuery = (place) => ({
-  queryKey: ["weather", place.lat, place.lon],
-  queryFn: () => fetchWeather(place, useSettings.getState().language),
-  staleTime: FRESH_MS.weather,
-  meta: { schema: weatherSnapshot },
-});
+export const weatherQuery = ({ lat, lon }) =>
+  savedQuery({
+    queryKey: ["weather", lat, lon],
+    queryFn: () => fetchWeather({ lat, lon }),
+    schema: weatherSnapshot,
+    freshForMs: FRESH_MS.weather,
+  });
+
+/** For `placesOf`. A place that the reader has left is read from the device, and never renewed. */
+export const weatherQueries = (places) =>
+  places.map((place, index) => ({ ...weatherQuery(place), enabled: index === 0 }));

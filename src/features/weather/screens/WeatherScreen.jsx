@@ -2,7 +2,7 @@ import { useMemo } from "react";
 import { View } from "react-native";
 import Header from "../../../shared/components/layout/Header";
 import IconButton from "../../../shared/components/controls/IconButton";
-import OfflineBar from "../../../shared/components/dataState/OfflineBar";
+import TroubleBar from "../../../shared/components/dataState/TroubleBar";
 import Screen from "../../../shared/components/layout/Screen";
 import ScrollBody from "../../../shared/components/layout/ScrollBody";
 import Section from "../../../shared/components/layout/Section";
@@ -16,6 +16,7 @@ import DailyForecast from "../components/DailyForecast";
 import DetailCards from "../components/DetailCards";
 import HourlyChart from "../components/HourlyChart";
 import NoWeather from "../components/NoWeather";
+import PlaceNote from "../components/PlaceNote";
 import PlaceSheet from "../components/PlaceSheet";
 import { readWeather } from "../lib/readWeather";
 import { useWeather } from "../queries/useWeather";
@@ -25,6 +26,7 @@ function Forecast({ weather, reading }) {
   const { credit, sample } = weather.snapshot;
   return (
     <>
+      <PlaceNote weather={weather} />
       <CurrentCard weather={weather} reading={reading} />
       {reading.hours.length > 0 && (
         <Section title={t("weather.nextHours")}>
@@ -39,7 +41,7 @@ function Forecast({ weather, reading }) {
       <DetailCards reading={reading} />
       <View>
         {credit && !sample && <Credit {...credit} />}
-        <Credit text={t("weather.placesCredit")} url="https://www.geonames.org/" />
+        <Credit text={t("places.credit")} url="https://www.geonames.org/" />
       </View>
     </>
   );
@@ -61,9 +63,9 @@ export default function WeatherScreen() {
         title={weather.placeName ?? t("tabs.weather")}
       >
         {refresh.button}
-        <IconButton icon="pin" label={t("weather.changePlace")} onPress={chooseCity} />
+        <IconButton icon="pin" label={t("places.changePlace")} onPress={chooseCity} />
       </Header>
-      <OfflineBar sources={reading ? [weather] : []} />
+      <TroubleBar statuses={reading ? [weather] : []} />
       <ScrollBody refreshControl={refresh.control}>
         {reading ? (
           <Forecast weather={weather} reading={reading} />

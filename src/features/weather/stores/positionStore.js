@@ -3,12 +3,17 @@ import { create } from "zustand";
 import { coordinates } from "../../../../contract/records/fields";
 import { createRecordStore } from "../../../shared/storage/createRecordStore";
 
-/** The last GPS position, already rounded. Null once permission is refused. */
+const point = [v.nullable(v.object(coordinates)), null];
+
+/**
+ * The last GPS position, already rounded, and when it was taken. `former` is the last one before
+ * it that had weather. All are null once permission is refused.
+ */
 export const usePosition = createRecordStore("position", {
-  position: [v.nullable(v.object(coordinates)), null],
+  position: point,
+  locatedAt: [v.nullable(v.number()), null],
+  former: point,
 });
 
-export const useLocating = create(() => ({ isLocating: false }));
-
-export const choosePlace = ({ locationMode, manualPlace }, position) =>
-  locationMode === "manual" ? manualPlace : (position ?? manualPlace);
+/** `problem` is why the last try found no current position: "denied" or "unavailable". */
+export const useLocating = create(() => ({ isLocating: false, problem: null }));

@@ -6,10 +6,11 @@ import { ICON_PATHS } from "./iconPaths";
 
 const STROKE = { strokeWidth: 1.8, strokeLinecap: "round", strokeLinejoin: "round" };
 
-function Drawing({ name, size, tone = "ink", colour, filled = false }) {
+/** `name` is one of the shared icons; a feature gives its own as `paths`, in the same form. */
+function Drawing({ name, paths = ICON_PATHS[name], size, tone = "ink", colour, filled = false }) {
   const { palette } = useTheme();
   const ink = colour ?? palette[tone];
-  const [shape, detail] = [ICON_PATHS[name]].flat();
+  const [shape, detail] = [paths].flat();
   return (
     <Svg width={size} height={size} viewBox="0 0 24 24" style={{ flexShrink: 0 }} aria-hidden>
       <Path d={shape} stroke={ink} fill={filled ? ink : "none"} {...STROKE} />

@@ -1,23 +1,23 @@
 import { View } from "react-native";
+import { useStore } from "zustand";
 import { useLocale } from "../../i18n/LocaleProvider";
-import { changeSettings, useSettings } from "../../stores/settingsStore";
-import Chips from "./Chips";
 import Copy from "../basics/Copy";
+import Chips from "./Chips";
 
-/** One choice among `values` for a setting. Its words are under `choices.<setting>`. */
-export default function SettingChips({ setting, values }) {
+/** One choice among `values` for a record's `field`. `words` holds its `label` and each value's. */
+export default function ChoiceChips({ record, field, values, words = `choices.${field}` }) {
   const { t } = useLocale();
-  const chosen = useSettings((settings) => settings[setting]);
-  const label = t(`choices.${setting}.label`);
+  const chosen = useStore(record, (state) => state[field]);
+  const label = t(`${words}.label`);
   return (
     <View className="gap-2 py-2">
       <Copy variant="lead">{label}</Copy>
       <Chips
         label={label}
-        options={values.map((value) => ({ value, label: t(`choices.${setting}.${value}`) }))}
+        options={values.map((value) => ({ value, label: t(`${words}.${value}`) }))}
         chosen={chosen}
         layout="filling"
-        onPress={(value) => changeSettings({ [setting]: value })}
+        onPress={(value) => record.setState({ [field]: value })}
       />
     </View>
   );

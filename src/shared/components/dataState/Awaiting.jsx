@@ -2,11 +2,17 @@ import { View } from "react-native";
 import { useLocale } from "../../i18n/LocaleProvider";
 import Notice from "./Notice";
 
-/** Stands where a source has nothing to show: still bars while it loads, else the retry card. */
-export default function Awaiting({ source, failure }) {
+/** Stands where a block has nothing to show: still bars while it loads, else the retry card. */
+export default function Awaiting({ status, failure }) {
   const { t } = useLocale();
-  if (!source.isLoading) {
-    return <Notice message={failure} action={t("common.retry")} onPress={() => source.refresh()} />;
+  if (!status.isLoading) {
+    return (
+      <Notice
+        message={status.isClockWrong ? t("common.wrongClock") : failure}
+        action={t("common.retry")}
+        onPress={() => status.refresh()}
+      />
+    );
   }
   return (
     <View role="progressbar" aria-label={t("common.loading")} className="gap-3 py-2">

@@ -1,23 +1,41 @@
-import { Suspense, use } from "react";
+import { useEffect, useState } from "react";
+import { View } from "react-native";
+import { useLocale } from "../../i18n/LocaleProvider";
+import { showToast } from "../../stores/toastStore";
+import Notice from "../dataState/Notice";
 
 // The animation libraries are nearly half of the app's code, so they load on demand. Keep this the
 // only import(): what two of them share goes into a bundle that the web build loads at start-up.
-let parts;
-const loadParts = () => (parts ??= import("./parts"));
+let loaded = null;
+const loadParts = async () => (loaded = await import("./parts"));
 
-function onDemand(name) {
-  function Loaded(props) {
-    const Part = use(loadParts())[name];
-    return <Part {...props} />;
-  }
-  return function OnDemand(props) {
-    return (
-      <Suspense>
-        <Loaded {...props} />
-      </Suspense>
-    );
-  };
+/** A sheet gives way to a toast; a part of a page stays, with a way to try again. */
+function LoadFailed({ onClose, onRetry }) {
+  const { t } = useLocale();
+  useEffect(() => {
+    if (!onClose) return;
+    showToast({ key: "common.partFailed" });
+    onClose();
+  }, [onClose]);
+  if (onClose) return null;
+  return (
+    <View className="p-margin">
+      <Notice message={t("common.partFailed")} action={t("common.retry")} onPress={onRetry} />
+    </View>
+  );
 }
+
+const onDemand = (name) =>
+  function OnDemand(props) {
+    const [parts, setParts] = useState(loaded);
+    const [hasFailed, setFailed] = useState(false);
+    useEffect(() => {
+      if (!parts && !hasFailed) loadParts().then(setParts, () => setFailed(true));
+    }, [parts, hasFailed]);
+    if (hasFailed) return <LoadFailed onClose={props.onClose} onRetry={() => setFailed(false)} />;
+    const Part = parts?.[name];
+    return Part ? <Part {...props} /> : null;
+  };
 
 export const DraggableList = onDemand("DraggableList");
 export const GestureRoot = onDemand("GestureRoot");

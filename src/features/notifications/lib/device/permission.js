@@ -1,4 +1,4 @@
-import { changeSettings, useSettings } from "../../../../shared/stores/settingsStore";
+import { changeSchedule, useSchedule } from "../../stores/scheduleStore";
 import { useStatus } from "../../stores/statusStore";
 import { currentLocale } from "../wording/currentText";
 import { notifier } from "./notifier";
@@ -12,9 +12,9 @@ export async function isPermitted({ ask = false } = {}) {
 
 /** Turns the switch off if the permission is gone. */
 export async function followPermission() {
-  if (!(await isPermitted()) && useSettings.getState().notifyEnabled) {
+  if (!(await isPermitted()) && useSchedule.getState().notifyEnabled) {
     // Android reads as denied until its prompt is answered.
-    if (!useStatus.getState().isAsking) changeSettings({ notifyEnabled: false });
+    if (!useStatus.getState().isAsking) changeSchedule({ notifyEnabled: false });
   }
 }
 
@@ -23,5 +23,5 @@ export async function askForNotifications() {
   useStatus.setState({ isAsking: true });
   const notifyEnabled = await isPermitted({ ask: true }).catch(() => false);
   useStatus.setState({ isAsking: false });
-  changeSettings({ notifyEnabled });
+  changeSchedule({ notifyEnabled });
 }

@@ -1,6 +1,6 @@
 import { Linking, Platform } from "react-native";
 import { onForeground } from "../../../../shared/lib/appState";
-import { changeSettings } from "../../../../shared/stores/settingsStore";
+import { changeSchedule } from "../../stores/scheduleStore";
 import { isPermitted } from "./permission";
 import { REARM, syncSchedule } from "../planning/syncSchedule";
 
@@ -18,7 +18,7 @@ function onceBack(run) {
 
 /** A reader who allows notifications there wants them, so the switch follows. */
 export function openNotificationSettings() {
-  onceBack(async () => (await isPermitted()) && changeSettings({ notifyEnabled: true }));
+  onceBack(async () => (await isPermitted()) && changeSchedule({ notifyEnabled: true }));
   return Linking.openSettings();
 }
 

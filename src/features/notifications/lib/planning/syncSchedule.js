@@ -1,8 +1,9 @@
 import { startOfDay } from "../../../../shared/lib/wallClock";
 import { loadRecords } from "../../../../shared/storage/createRecordStore";
 import { useSettings } from "../../../../shared/stores/settingsStore";
-import { loadSavedBriefing } from "../../../briefing/lib/savedBriefing";
+import { loadSavedBriefing } from "../../../briefing/queries/savedBriefing";
 import { saveWritten, useLedger } from "../../stores/ledgerStore";
+import { useSchedule } from "../../stores/scheduleStore";
 import { useStatus } from "../../stores/statusStore";
 import { currentLocale, textAt } from "../wording/currentText";
 import { plainText } from "../wording/notificationText";
@@ -16,7 +17,7 @@ import { chosenSlots } from "./slots";
 export const REARM = { none: 0, next: 1, all: Infinity };
 
 async function makePlan({ wallOf, place }, rearm) {
-  const settings = useSettings.getState();
+  const settings = useSchedule.getState();
   const chosen = settings.notifyEnabled
     ? chosenSlots(settings, startOfDay(wallOf(Date.now())))
     : [];
@@ -51,7 +52,7 @@ async function carryOut({ spent, kept, cancel, write }) {
 }
 
 async function reconcile(rearm) {
-  const loaded = await Promise.all([loadSavedBriefing(), loadRecords([useLedger])]);
+  const loaded = await Promise.all([loadSavedBriefing(), loadRecords([useSchedule, useLedger])]);
   // Defaults in place of an unread record would undo the reader's schedule.
   if (loaded.includes(false)) throw new Error("A record could not be read");
   if (!useSettings.getState().onboarded || useStatus.getState().isAsking) return;

@@ -1,0 +1,8 @@
+import ChoiceChips from "../../../shared/components/controls/ChoiceChips";
+import { TEMP_UNITS, useUnits } from "../../../shared/stores/unitsStore";
+
+export default function UnitSettings() {
+  return (
+    <ChoiceChips record={useUnits} field="tempUnit" words="weather.tempUnit" values={TEMP_UNITS} />
+  );
+}
