@@ -1,6 +1,7 @@
 const expo = require("eslint-config-expo/flat");
 const { defineConfig } = require("eslint/config");
 const globals = require("globals");
+const HERMES_LACKS = require("./test/releaseHost/hermesLacks.json");
 
 const STANDALONE = ["weather", "outfit", "markets", "news", "streak", "ads"];
 const UNCLASSED = "ActivityIndicator FlatList Image KeyboardAvoidingView ScrollView".split(" ");
@@ -19,6 +20,23 @@ const zones = [
   { target: "./src", from: "./server" },
 ];
 
+const message = "Hermes, the phones' engine, lacks this.";
+const hermesRules = {
+  "no-restricted-globals": ["error", ...HERMES_LACKS.globals.map((name) => ({ name, message }))],
+  "no-restricted-properties": [
+    "error",
+    ...Object.entries(HERMES_LACKS.statics).flatMap(([object, properties]) =>
+      properties.map((property) => ({ object, property, message })),
+    ),
+  ],
+};
+const anyOf = (names) => `/^(${names.join("|")})$/`;
+const hermesCalls = [
+  `CallExpression > .callee[property.name=${anyOf(Object.values(HERMES_LACKS.methods).flat())}]`,
+  // `Object.keys(x).map()` is on an array; `map.keys().map()` is on an iterator.
+  `CallExpression > .callee[property.name!="next"] > CallExpression.object[callee.object.name!="Object"][callee.property.name=${anyOf(HERMES_LACKS.iteratorSources)}]`,
+].map((selector) => ({ selector, message }));
+
 module.exports = defineConfig([
   { ignores: ["**/dist", ".cache", ".expo", "ios", "android", "**/node_modules"] },
   expo,
@@ -29,10 +47,13 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ["src/**/*.jsx"],
+    files: ["index.js", "{src,contract}/**/*.{js,jsx}"],
+    ignores: ["**/*.{test,web}.{js,jsx}"],
     rules: {
+      ...hermesRules,
       "no-restricted-syntax": [
         "error",
+        ...hermesCalls,
         {
           selector: `JSXOpeningElement[name.name=/^(${UNCLASSED.join("|")})/] > [name.name=/[cC]lassName$/]`,
           message: "This component ignores classes; see src/shared/styles/classedComponents.js.",

@@ -1,6 +1,7 @@
 import { cssInterop } from "nativewind";
 import { TextInput, View } from "react-native";
 import { useTheme } from "../../styles/ThemeProvider";
+import Announced from "../basics/Announced";
 import Copy from "../basics/Copy";
 
 cssInterop(TextInput, { className: "style" });
@@ -21,9 +22,9 @@ export default function Field({ label, error, ...rest }) {
         {...rest}
       />
       {error ? (
-        <Copy role="alert" variant="small" tone="down">
+        <Announced role="alert" variant="small" tone="down">
           {error}
-        </Copy>
+        </Announced>
       ) : null}
     </View>
   );

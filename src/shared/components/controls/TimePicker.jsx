@@ -1,5 +1,4 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import dayjs from "dayjs";
 import { Platform } from "react-native";
 import { useLocale } from "../../i18n/LocaleProvider";
 import { timeOfDay } from "../../lib/wallClock";
@@ -13,9 +12,11 @@ export default function TimePicker({ label, value, onChange }) {
   const { palette, scheme } = useTheme();
   const picker = {
     mode: "time",
-    // A fixed day without a clock change, on which every time exists.
-    value: dayjs(`2026-01-15T${value}`).toDate(),
-    onValueChange: (_event, date) => onChange(dayjs(date).format("HH:mm")),
+    // UTC both ways, since Hermes and the system can disagree on a local date's offset. The day is
+    // not the first of 1970, whose midnight is 0, which the iOS picker takes for no date at all.
+    timeZoneName: "UTC",
+    value: new Date(`2026-01-15T${value}:00Z`),
+    onValueChange: (_event, date) => onChange(date.toISOString().slice(11, 16)),
   };
 
   if (Platform.OS === "ios") {

@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useLocale } from "../../i18n/LocaleProvider";
 import { ThemeSurface } from "../../styles/ThemeProvider";
+import AboveKeyboard from "../layout/AboveKeyboard";
 import Header from "../layout/Header";
 import IconButton from "../controls/IconButton";
 
@@ -44,41 +45,43 @@ export default function Sheet({ title, onClose, scrolls = true, children }) {
     >
       <GestureHandlerRootView style={{ flex: 1 }}>
         <ThemeSurface>
-          {/* Takes the first focus, for which a browser would scroll to the sheet still off screen. */}
-          <View tabIndex={-1} />
-          <BottomSheet
-            snapPoints={SNAP_POINTS}
-            topInset={top}
-            enableDynamicSizing={false}
-            enablePanDownToClose
-            enableContentPanningGesture={scrolls}
-            accessible={false}
-            accessibilityRole={null}
-            accessibilityLabel={null}
-            onClose={onClose}
-            backdropComponent={Backdrop}
-            backgroundComponent={Background}
-            handleComponent={Handle}
-          >
-            <View
-              className="w-full max-w-[560px] flex-1 self-center"
-              style={{ paddingBottom: bottom }}
+          <AboveKeyboard>
+            {/* Takes the first focus, for which a browser would scroll to the sheet still off screen. */}
+            <View tabIndex={-1} />
+            <BottomSheet
+              snapPoints={SNAP_POINTS}
+              topInset={top}
+              enableDynamicSizing={false}
+              enablePanDownToClose
+              enableContentPanningGesture={scrolls}
+              accessible={false}
+              accessibilityRole={null}
+              accessibilityLabel={null}
+              onClose={onClose}
+              backdropComponent={Backdrop}
+              backgroundComponent={Background}
+              handleComponent={Handle}
             >
-              <Header title={title}>
-                <IconButton icon="close" label={t("common.close")} onPress={onClose} />
-              </Header>
-              {scrolls ? (
-                <BottomSheetScrollView
-                  keyboardShouldPersistTaps="handled"
-                  automaticallyAdjustKeyboardInsets
-                >
-                  <View className="gap-5 px-margin pb-8">{children}</View>
-                </BottomSheetScrollView>
-              ) : (
-                children
-              )}
-            </View>
-          </BottomSheet>
+              <View
+                className="w-full max-w-[560px] flex-1 self-center"
+                style={{ paddingBottom: bottom }}
+              >
+                <Header title={title}>
+                  <IconButton icon="close" label={t("common.close")} onPress={onClose} />
+                </Header>
+                {scrolls ? (
+                  <BottomSheetScrollView
+                    keyboardShouldPersistTaps="handled"
+                    automaticallyAdjustKeyboardInsets
+                  >
+                    <View className="gap-5 px-margin pb-8">{children}</View>
+                  </BottomSheetScrollView>
+                ) : (
+                  children
+                )}
+              </View>
+            </BottomSheet>
+          </AboveKeyboard>
         </ThemeSurface>
       </GestureHandlerRootView>
     </Modal>

@@ -1,10 +1,12 @@
 import { Component } from "react";
 import { View } from "react-native";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useLocale } from "../../i18n/LocaleProvider";
 import Notice from "../dataState/Notice";
 
 function Apology({ onRetry }) {
   const { t } = useLocale();
+  useAnnouncement(t("common.crashed"));
   return (
     <View className="flex-1 justify-center bg-page p-margin">
       <Notice

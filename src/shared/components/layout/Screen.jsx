@@ -1,10 +1,11 @@
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import AboveKeyboard from "./AboveKeyboard";
 
-/** The page, clear of the status bar; `alone` where no tab bar keeps it off the home bar. */
+/** The page, clear of the status bar. One that stands `alone`, without tabs, may hold a form. */
 export default function Screen({ alone = false, children }) {
   const { top, bottom } = useSafeAreaInsets();
-  return (
+  const page = (
     <View
       role="main"
       className="flex-1 bg-page"
@@ -13,4 +14,5 @@ export default function Screen({ alone = false, children }) {
       <View className="w-full max-w-[560px] flex-1 self-center">{children}</View>
     </View>
   );
+  return alone ? <AboveKeyboard>{page}</AboveKeyboard> : page;
 }

@@ -1,6 +1,7 @@
 import { useEffect } from "react";
-import { AccessibilityInfo, Platform, View } from "react-native";
+import { Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useLocale } from "../../i18n/LocaleProvider";
 import { hideToast, useToast } from "../../stores/toastStore";
 import Copy from "../basics/Copy";
@@ -8,6 +9,8 @@ import Touch from "../basics/Touch";
 
 const SHOWN_MS = 5000;
 const ABOVE_TAB_BAR = 72;
+// Android has live regions too, and would say the message twice.
+const LIVE_ON_WEB = Platform.select({ web: { "aria-live": "polite" } });
 
 export default function Toast() {
   const { t } = useLocale();
@@ -15,17 +18,16 @@ export default function Toast() {
   const toast = useToast((state) => state.toast);
   const message = toast && t(toast.key, toast.values?.(t));
 
+  useAnnouncement(message);
   useEffect(() => {
     if (!toast) return;
-    // iOS has no live regions.
-    if (Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(message);
     const timer = setTimeout(hideToast, SHOWN_MS);
     return () => clearTimeout(timer);
-  }, [toast, message]);
+  }, [toast]);
 
   return (
     <View
-      aria-live="polite"
+      {...LIVE_ON_WEB}
       pointerEvents={toast?.action ? "box-none" : "none"}
       className="absolute inset-x-margin items-center"
       style={{ bottom: bottom + ABOVE_TAB_BAR }}

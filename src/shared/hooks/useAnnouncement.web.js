@@ -1,0 +1,2 @@
+// A browser speaks what has the role "alert" or "status" by itself.
+export function useAnnouncement() {}
