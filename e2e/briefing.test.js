@@ -82,7 +82,7 @@ test("a failing source shows as old, with its true time", async (t) => {
   answers["/ticker"] = status(429);
   await skip(20 * MINUTE);
   await sees(block(page, "markets"), /as of 07:3\d/);
-  await sees(page, /Offline · updated 07:3\d/);
+  await sees(page, /Not updated since 07:3\d/);
 });
 
 test("blocks open their tabs, and the flame opens the streak", async (t) => {

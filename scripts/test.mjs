@@ -5,9 +5,18 @@ import { installPackages } from "./lib/install.mjs";
 import { installBrowser, installNginx } from "./lib/programs.mjs";
 import { announce, run } from "./lib/run.mjs";
 
+// Where the outside recordings are known to be present, a skip means that a check was lost.
+const refusesSkips = process.argv.includes("--no-skips");
+const NODE_REPORTERS = ["spec", ...(refusesSkips ? ["./scripts/lib/noSkipsInNode.mjs"] : [])];
+const JEST_REPORTERS = ["default", ...(refusesSkips ? ["./scripts/lib/noSkipsInJest.cjs"] : [])];
+
 function nodeTests(folders, ...flags) {
   const tests = filesUnder(...folders).filter((file) => /\.test\.m?js$/.test(file));
-  run(process.execPath, ["--test", "--test-reporter=spec", ...flags, ...tests]);
+  const reporters = NODE_REPORTERS.flatMap((name) => [
+    `--test-reporter=${name}`,
+    "--test-reporter-destination=stdout",
+  ]);
+  run(process.execPath, ["--test", ...reporters, ...flags, ...tests]);
 }
 
 installPackages();
@@ -19,7 +28,13 @@ run("npx", ["eslint", "--max-warnings", "0", "."]);
 run("npx", ["prettier", "--check", "."]);
 
 announce("Jest, with the iOS and Android presets");
-run("npx", ["jest"]);
+// Shuffled, so that no test can lean on the one before; seeded, so that a failure repeats.
+run("npx", [
+  "jest",
+  "--randomize",
+  "--seed=1",
+  ...JEST_REPORTERS.map((name) => `--reporters=${name}`),
+]);
 
 announce("The backend, over HTTP");
 nodeTests(["server", "deploy"]);

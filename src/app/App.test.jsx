@@ -1,49 +1,15 @@
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { act, fireEvent, render, screen, within } from "@testing-library/react-native";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { PixelRatio, Platform, RefreshControl } from "react-native";
-import App from "./App";
-import { notifier } from "../features/notifications/lib/device/notifier";
-import { useSettings } from "../shared/stores/settingsStore";
-import { loadPhoneStyles, styleWarnings } from "../../test/phoneStyles";
+import { button, launch, openTab, press, settle, type } from "../../test/renderedApp";
 import { backendCalls, setBackend } from "../../test/standIns/fixedBackend";
-
-jest.mock("expo-location", () => ({
-  getForegroundPermissionsAsync: async () => ({ status: "denied" }),
-  requestForegroundPermissionsAsync: async () => ({ status: "denied" }),
-}));
-jest.mock("expo-background-fetch", () => ({ registerTaskAsync() {}, unregisterTaskAsync() {} }));
-jest.mock("react-native-webview", () => ({ WebView: require("react-native").View }));
-jest.mock("../features/notifications/lib/device/notifier", () => ({
-  notifier: require("../features/notifications/lib/device/memoryNotifier").createMemoryNotifier(),
-}));
-
-const settle = () => act(() => jest.advanceTimersByTimeAsync(1000));
-const button = (name) => screen.getByRole("button", { name });
-async function press(element) {
-  // Awaited, since a sheet suspends while its code loads.
-  await act(async () => fireEvent.press(element));
-  await settle();
-}
-async function type(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await settle();
-}
-async function launch() {
-  render(<App />);
-  await settle();
-  await settle();
-}
-const openTab = (name) => press(screen.getByTestId(`tab-${name}`));
-
-beforeAll(() => jest.useFakeTimers({ now: Date.parse("2027-03-03T09:00:00Z") }));
-beforeAll(loadPhoneStyles);
-beforeEach(() => setBackend());
-// A class that a phone cannot draw is only a warning there.
-afterEach(() => expect([...styleWarnings]).toEqual([]));
-
-// One reader's story: each test reopens the app as the one before left it.
+import { notifier } from "../features/notifications/lib/device/notifier";
+import { usePlace } from "../features/weather/stores/placeStore";
+import { changeSettings, useSettings } from "../shared/stores/settingsStore";
 
 test("setup leads to a briefing, with location refused and a time picked", async () => {
+  changeSettings({ onboarded: false });
+  usePlace.setState(usePlace.getInitialState());
   await launch();
   await press(screen.getByTestId("setup-next"));
   await press(screen.getByTestId("setup-use-location"));
