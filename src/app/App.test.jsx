@@ -18,7 +18,7 @@ test("setup leads to a briefing, with location refused and a time picked", async
   await press(screen.getByText("Berlin"));
   await press(screen.getByTestId("setup-next"));
 
-  const picked = new Date(2026, 0, 15, 6, 45);
+  const picked = new Date(Date.UTC(2026, 0, 15, 6, 45));
   if (Platform.OS === "android") {
     DateTimePickerAndroid.open.mockImplementation(({ onValueChange }) => onValueChange({}, picked));
     await press(button(/Notify me at/));

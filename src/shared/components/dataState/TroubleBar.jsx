@@ -1,4 +1,6 @@
+import { useIsFocused } from "@react-navigation/native";
 import { View } from "react-native";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useLocale } from "../../i18n/LocaleProvider";
 import { useIsOnline } from "../../lib/connectivity";
 import { useNow } from "../../stores/clockStore";
@@ -18,6 +20,8 @@ function useTrouble(statuses) {
 /** For what spoils a whole screen: no backend, or a wrong clock. One failing source has a DataMark. */
 export default function TroubleBar({ statuses }) {
   const trouble = useTrouble(statuses);
+  // Every tab has a bar, and only the one in front may speak.
+  useAnnouncement(useIsFocused() ? trouble : null);
   if (!trouble) return null;
   return (
     <View role="status" className="bg-fill px-margin py-1.5">
