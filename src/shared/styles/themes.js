@@ -23,7 +23,9 @@ const NEUTRALS = {
   },
 };
 
-// `accent` and `glow` are the gradient's ends and both carry text; `soft` is a tint behind ink.
+// `accent` is for text and lines on the page. `accentFill` is for surfaces, and is the same unless
+// the colour loses its name when dark enough to read: orange turns brown. It and `glow` are the
+// gradient's ends, and both carry `onAccent`. `soft` is a tint behind ink.
 // Reward themes also repaint the page, so that they feel like a different app.
 const THEMES = {
   blue: {
@@ -39,11 +41,23 @@ const THEMES = {
     dark: { accent: "#52D6A0", glow: "#5CD6D0", soft: "#17312A" },
   },
   orange: {
-    light: { accent: "#BA3C08", glow: "#B25700", soft: "#FDEBE0" },
+    light: {
+      accent: "#B34A00",
+      accentFill: "#EC6A00",
+      glow: "#FFA62B",
+      soft: "#FFEBD6",
+      onAccent: "#261000",
+    },
     dark: { accent: "#FF9A62", glow: "#FFBE5C", soft: "#3A2419" },
   },
   rose: {
-    light: { accent: "#C01C58", glow: "#CB3440", soft: "#FCE7EE" },
+    light: {
+      accent: "#C4166F",
+      accentFill: "#EE5799",
+      glow: "#FF9EC0",
+      soft: "#FDE7F1",
+      onAccent: "#2B0516",
+    },
     dark: { accent: "#FF92B5", glow: "#FFA599", soft: "#3B1F2A" },
   },
   cyberpunk: {
@@ -121,4 +135,7 @@ const THEMES = {
 
 export const THEME_IDS = Object.keys(THEMES);
 
-export const paletteOf = (themeId, scheme) => ({ ...NEUTRALS[scheme], ...THEMES[themeId][scheme] });
+export function paletteOf(themeId, scheme) {
+  const theme = THEMES[themeId][scheme];
+  return { ...NEUTRALS[scheme], accentFill: theme.accent, ...theme };
+}

@@ -1,6 +1,5 @@
 import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
-import AfterLaunch from "../../../shared/components/layout/AfterLaunch";
 import Copy from "../../../shared/components/basics/Copy";
 import Touch from "../../../shared/components/basics/Touch";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
@@ -23,9 +22,7 @@ export default function StreakBadge(props) {
   return (
     <Touch aria-label={t("streak.badge", { count })} className="mr-2.5 justify-center" {...props}>
       <View className="flex-row items-center gap-1 rounded-chip bg-soft py-1.5 pl-2 pr-3">
-        <AfterLaunch width={20} height={20}>
-          <Flame />
-        </AfterLaunch>
+        <Flame />
         <Copy variant="label">{count}</Copy>
       </View>
     </Touch>

@@ -30,6 +30,26 @@ test("a 25-hour day is one day", () => {
   expect(open(before, "2027-11-01T23:50+01:00", 60).current).toBe(2);
 });
 
+test("the hour lost in spring excuses no missed day", () => {
+  const saturday = open(NEW, "2027-03-27T09:00+01:00", 60);
+  expect(open(saturday, "2027-03-28T00:30+01:00", 60).current).toBe(2);
+  expect(open(saturday, "2027-03-29T00:30+02:00", 120).current).toBe(1);
+});
+
+test.each([
+  ["a year set ahead, then corrected", ["2028-03-01", "2027-03-01", "2027-03-02"], [1, 1, 2]],
+  ["the same, with a day missed", ["2028-03-01", "2027-03-01", "2027-03-03"], [1, 1, 1]],
+  ["a clock reset, then corrected", ["2000-01-01", "2000-01-01", "2027-03-01"], [5, 5, 6]],
+  ["a clock that stays far back", ["2027-01-10", "2027-01-11", "2027-01-12"], [5, 6, 7]],
+  ["a clock set back twice", ["2027-01-10", "2026-01-10", "2026-01-11"], [5, 5, 6]],
+  ["two resets, each corrected", ["2000-01-01", "2027-02-28", "2000-01-05"], [5, 5, 5]],
+  ["a clock a week back", ["2027-02-21", "2027-02-22", "2027-03-01"], [5, 5, 6]],
+])("%s", (_name, dates, expected) => {
+  let streak = FIVE;
+  const counts = dates.map((date) => (streak = open(streak, `${date}T08:00Z`)).current);
+  expect(counts).toEqual(expected);
+});
+
 test("a date lost to the date line breaks nothing, and one lived twice counts once", () => {
   const honolulu = open(NEW, "2027-03-01T21:00-10:00", -600);
   const auckland = open(honolulu, "2027-03-03T08:00+13:00", 780);

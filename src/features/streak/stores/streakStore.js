@@ -13,6 +13,8 @@ export const useStreak = createRecordStore("streak", {
   best: [days, 0],
   lastOpenDate: [v.nullable(calendarDate), null],
   utcOffset: [v.nullable(v.pipe(v.number(), v.minValue(-900), v.maxValue(900))), null],
+  // The date of an open that lay over a week before `lastOpenDate`.
+  setBackTo: [v.nullable(calendarDate), null],
 });
 
 /** Apart from the streak, so that nothing that befalls it can take a theme back. */

@@ -1,7 +1,15 @@
 import { Pressable } from "react-native";
+import { raiseShield } from "./TapShield";
+
+// A switch, chip or tab stays where it is and shows its state, so a second tap on it is harmless.
+const ACTIONS = ["button", "link"];
 
 /** Anything that can be tapped: a thumb-sized target that shows the press. */
 export default function Touch({ role = "button", className = "", onPress, disabled, ...rest }) {
+  const press = (event) => {
+    if (ACTIONS.includes(role)) raiseShield(event);
+    onPress?.(event);
+  };
   // react-native-web presses only buttons on Space, though these roles promise it too.
   const onKeyDown = (event) => {
     if (event.key !== " " || role === "button" || disabled) return;
@@ -12,7 +20,7 @@ export default function Touch({ role = "button", className = "", onPress, disabl
     <Pressable
       role={role}
       disabled={disabled}
-      onPress={onPress}
+      onPress={press}
       onKeyDown={onKeyDown}
       className={`min-h-11 min-w-11 active:opacity-60 ${disabled ? "opacity-40" : ""} ${className}`}
       {...rest}

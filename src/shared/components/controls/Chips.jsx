@@ -24,7 +24,7 @@ export default function Chips({ label, options, chosen, onPress, layout = "wrapp
             aria-checked={on}
             aria-label={option.spoken}
             onPress={() => onPress(option.value)}
-            className={`max-w-full items-center justify-center rounded-chip py-1 ${chip} ${on ? "bg-accent" : "bg-fill"}`}
+            className={`max-w-full items-center justify-center rounded-chip py-1 ${chip} ${on ? "bg-accentFill" : "bg-fill"}`}
           >
             <Copy variant="label" tone={on ? "onAccent" : "ink"} className="max-w-full">
               {option.label}

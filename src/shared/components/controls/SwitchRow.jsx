@@ -6,7 +6,7 @@ export default function SwitchRow({ value, onChange, ...rest }) {
   return (
     <Row role="switch" aria-checked={value} onPress={() => onChange(!value)} {...rest}>
       <View
-        className={`h-7 w-12 justify-center rounded-full px-1 ${value ? "items-end bg-accent" : "items-start bg-faint"}`}
+        className={`h-7 w-12 justify-center rounded-full px-1 ${value ? "items-end bg-accentFill" : "items-start bg-faint"}`}
       >
         <View className="h-5 w-5 rounded-full bg-page" />
       </View>
