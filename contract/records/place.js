@@ -1,7 +1,9 @@
 import * as v from "valibot";
 import { coordinates, perLanguage, unknownOr } from "./fields.js";
 
-export const placeNames = unknownOr(v.object(perLanguage(v.string())));
+const inEachLanguage = v.object(perLanguage(v.string()));
+
+export const placeNames = unknownOr(inEachLanguage);
 
 export const place = v.object({
   name: v.string(),
@@ -9,4 +11,6 @@ export const place = v.object({
   names: placeNames,
   region: unknownOr(v.string()),
   country: unknownOr(v.string()),
+  /** Region and country as one line, so that a saved place follows the language. */
+  areaNames: v.optional(inEachLanguage),
 });

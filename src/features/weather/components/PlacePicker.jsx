@@ -1,72 +1,38 @@
-import { useState } from "react";
-import { View } from "react-native";
+import { useImperativeHandle } from "react";
+import { Linking, Platform, View } from "react-native";
 import { MAX_PLACE_QUERY } from "../../../../contract/limits";
-import Button from "../../../shared/components/controls/Button";
 import Copy from "../../../shared/components/basics/Copy";
+import Button from "../../../shared/components/controls/Button";
 import Field from "../../../shared/components/controls/Field";
-import Notice from "../../../shared/components/dataState/Notice";
 import Row from "../../../shared/components/controls/Row";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
-import { switchToGps } from "../lib/locate";
-import { usePlaceSearch } from "../queries/usePlaceSearch";
-import { usePlace } from "../stores/placeStore";
-import { useLocating } from "../stores/positionStore";
+import { usePlacePicker } from "../queries/usePlacePicker";
+import PlaceMatches from "./PlaceMatches";
 
-function Matches({ search, onPick }) {
+function GpsProblem({ problem }) {
   const { t } = useLocale();
-  if (search?.isError) {
-    return (
-      <Notice
-        message={t("places.search.failed")}
-        action={t("common.retry")}
-        onPress={() => search.refetch()}
-      />
-    );
-  }
-  if (!search?.data?.length) {
-    const state = !search ? "hint" : search.isFetching ? "searching" : "none";
-    return (
-      <Copy role="status" variant="small" tone="muted">
-        {t(`places.search.${state}`)}
-      </Copy>
-    );
-  }
   return (
     <View>
-      {search.data.map((place, index) => (
-        <Row
-          key={index}
-          label={place.name}
-          hint={[place.region, place.country].filter(Boolean).join(", ")}
-          onPress={() => onPick(place)}
-        />
-      ))}
+      <Copy role="alert" variant="small" tone="down">
+        {t(`places.location.${problem}`)}
+      </Copy>
+      {problem === "denied" && Platform.OS !== "web" && (
+        <Row label={t("places.openSettings")} onPress={() => Linking.openSettings()} />
+      )}
     </View>
   );
 }
 
-/** "Use current location", or a city by name. Either choice is saved at once. */
-export default function PlacePicker({ onChosen, locateTestID }) {
+/**
+ * "Use current location", or a place by name or coordinates. Either choice is saved at once.
+ * `Suggestions` stands under an empty field. `ref.current.confirm()` takes the best match of what
+ * is typed, or asks for location where nothing is typed or chosen, and resolves to whether to go on.
+ */
+export default function PlacePicker({ ref, onChosen, locateTestID, Suggestions }) {
   const { t, language } = useLocale();
-  const [text, setText] = useState("");
-  const [problem, setProblem] = useState(null);
-  const isLocating = useLocating((state) => state.isLocating);
-  const search = usePlaceSearch(text, language);
-
-  const finish = () => {
-    setText("");
-    setProblem(null);
-    onChosen();
-  };
-  const locate = async () => {
-    const outcome = await switchToGps();
-    if (outcome === "found") finish();
-    else setProblem(outcome);
-  };
-  const pick = (manualPlace) => {
-    usePlace.setState({ locationMode: "manual", manualPlace });
-    finish();
-  };
+  const picker = usePlacePicker({ language, onChosen });
+  const isLocating = picker.gps === "searching";
+  useImperativeHandle(ref, () => ({ confirm: picker.confirm }));
 
   return (
     <View className="gap-3">
@@ -76,22 +42,28 @@ export default function PlacePicker({ onChosen, locateTestID }) {
         icon="locate"
         label={t(isLocating ? "places.locating" : "places.useLocation")}
         disabled={isLocating}
-        onPress={locate}
+        onPress={() => picker.locate()}
       />
-      {problem && (
-        <Copy role="alert" variant="small" tone="down">
-          {t(`places.location.${problem}`)}
-        </Copy>
-      )}
+      {picker.gps && !isLocating && <GpsProblem problem={picker.gps} />}
       <Field
         label={t("places.search.label")}
-        value={text}
-        onChangeText={setText}
+        placeholder={t("places.search.placeholder")}
+        value={picker.text}
+        onChangeText={picker.type}
+        onFocus={picker.moveOn}
+        onSubmitEditing={picker.pickBest}
+        // Where there is no match, the keyboard stays for another try. Web knows only the older name.
+        submitBehavior="submit"
+        blurOnSubmit={false}
         maxLength={MAX_PLACE_QUERY}
         autoCorrect={false}
         returnKeyType="search"
       />
-      <Matches search={search} onPick={pick} />
+      {Suggestions && !picker.text && !picker.insists ? (
+        <Suggestions onPick={picker.pick} />
+      ) : (
+        <PlaceMatches search={picker.search} insists={picker.insists} onPick={picker.pick} />
+      )}
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { onlineManager } from "@tanstack/react-query";
 import { MINUTE } from "../../../../contract/time";
 import { answerOf, restoreQueries } from "../../../shared/queries/savedQueries";
 import { useSettings } from "../../../shared/stores/settingsStore";
@@ -30,10 +31,8 @@ async function saveFix({ position, locatedAt }) {
 }
 
 /** Resolves to why there is no current position, or to null where there is one. */
-async function updatePosition({ ask }) {
-  const saved = usePosition.getState();
-  const permission = await locationPermission({ ask });
-  if (permission === "denied" && saved.position) {
+async function updatePosition(permission, { ask }) {
+  if (permission === "denied" && usePosition.getState().position) {
     usePosition.setState(usePosition.getInitialState());
   }
   if (permission !== "granted") return permission === "denied" ? "denied" : "unavailable";
@@ -41,32 +40,44 @@ async function updatePosition({ ask }) {
   const fresh = await freshFix({ ask });
   const fix = fresh ?? (await lastKnownFix());
   // The system's last fix may be older than the app's own.
-  if (fresh || fix?.locatedAt > (saved.locatedAt ?? 0)) await saveFix(fix);
+  if (fresh || fix?.locatedAt > (usePosition.getState().locatedAt ?? 0)) await saveFix(fix);
   return fresh || Date.now() - fix?.locatedAt < STILL_THERE_MS ? null : "unavailable";
 }
 
-async function locate(options) {
+let tries = 0;
+
+async function locate({ ask, onAllowed }) {
+  const thisTry = ++tries;
   useLocating.setState({ isLocating: true });
-  const problem = await updatePosition(options);
-  useLocating.setState({ isLocating: false, problem });
+  const permission = await locationPermission({ ask });
+  if (permission === "granted") onAllowed?.();
+  const problem = await updatePosition(permission, { ask });
+  // A try that times out after a later one has answered has nothing to add.
+  if (thisTry === tries) useLocating.setState({ isLocating: false, problem });
   return problem;
 }
 
 /**
  * The reader asked for their position. Resolves to "found", also for a last known one, which
- * PlaceNote then explains; else to "denied" or "unavailable".
+ * PlaceNote then explains; else to "denied" or "unavailable". `onAllowed` does not wait for the GPS.
  */
-export async function switchToGps() {
-  const { manualPlace } = usePlace.getState();
-  const problem = await locate({ ask: true });
+export async function switchToGps({ onAllowed } = {}) {
+  const choice = usePlace.getState();
+  const problem = await locate({ ask: true, onAllowed });
   if (!usePosition.getState().position) return problem;
   // A city chosen while the GPS was still searching is the later wish.
-  if (usePlace.getState().manualPlace === manualPlace) usePlace.setState({ locationMode: "gps" });
+  if (usePlace.getState() === choice) usePlace.setState({ locationMode: "gps" });
   return "found";
 }
 
+const isFollowing = () =>
+  useSettings.getState().onboarded && usePlace.getState().locationMode === "gps";
+
 /** Follows a reader who has moved. Never prompts. */
 export async function followPosition() {
-  const isWanted = useSettings.getState().onboarded && usePlace.getState().locationMode === "gps";
-  if (isWanted && !useLocating.getState().isLocating) await locate({ ask: false });
+  if (isFollowing() && !useLocating.getState().isLocating) await locate({ ask: false });
 }
+
+/** A phone finds its rough position by the network, so a try made without one may have failed. */
+export const followOnReconnect = () =>
+  onlineManager.subscribe((isOnline) => isOnline && isFollowing() && locate({ ask: false }));

@@ -1,9 +1,16 @@
+import { onlineManager } from "@tanstack/react-query";
 import * as Location from "expo-location";
-import { backendCalls, setBackend } from "../../../../test/standIns/fixedBackend";
+import { DAY, MINUTE } from "../../../../contract/time";
+import { setBackend } from "../../../../test/standIns/fixedBackend";
 import { queryClient } from "../../../shared/queries/queryClient";
-import { changeSettings, useSettings } from "../../../shared/stores/settingsStore";
-import { choosePlace, usePosition } from "../stores/positionStore";
-import { followPosition, switchToGps } from "./locate";
+import { answerOf } from "../../../shared/queries/savedQueries";
+import { changeSettings } from "../../../shared/stores/settingsStore";
+import { keptWeatherQueries, weatherQueries, weatherQuery } from "../queries/weatherQuery";
+import { choosePlace, chosenPlaces, usePlace } from "../stores/placeStore";
+import { useLocating, usePosition } from "../stores/positionStore";
+import { GPS_TIMEOUT_MS } from "./deviceLocation";
+import { followOnReconnect, followPosition, switchToGps } from "./locate";
+import { placeShown, placesOf } from "./placeShown";
 
 jest.mock("expo-location", () => ({
   Accuracy: { Low: 2 },
@@ -14,84 +21,137 @@ jest.mock("expo-location", () => ({
 }));
 
 const BERLIN = { lat: 52.52, lon: 13.41 };
+const TOKYO = { lat: 35.69, lon: 139.69 };
 const PARIS = { name: "Paris", lat: 48.85, lon: 2.35 };
-const fix = (latitude, longitude) => ({ coords: { latitude, longitude } });
-const place = () => choosePlace(useSettings.getState(), usePosition.getState().position);
 
-function device({
-  status = "granted",
-  current = new Promise(() => {}),
-  lastKnown = null,
-  saved = null,
-}) {
+const fixAt = ({ lat, lon }, ageMs = 0) => ({
+  coords: { latitude: lat, longitude: lon },
+  timestamp: Date.now() - ageMs,
+});
+const places = () => placesOf(usePlace.getState(), usePosition.getState());
+const shown = () => placeShown(places(), weatherQueries(places()).map(answerOf));
+const fetchWeatherAt = (place) => queryClient.fetchQuery(weatherQuery(place));
+
+/** Without a `current` fix the GPS is silent. */
+function device({ status = "granted", current = new Promise(() => {}), lastKnown = null } = {}) {
   Location.getForegroundPermissionsAsync.mockResolvedValue({ status });
   Location.requestForegroundPermissionsAsync.mockReset().mockResolvedValue({ status });
   Location.getCurrentPositionAsync.mockResolvedValue(current);
   Location.getLastKnownPositionAsync.mockResolvedValue(lastKnown);
-  usePosition.setState({ position: saved });
+}
+
+async function locateIn(place) {
+  device({ current: fixAt(place) });
+  await switchToGps();
+  await fetchWeatherAt(place);
+}
+
+async function afterTimeout(outcome) {
+  await jest.advanceTimersByTimeAsync(GPS_TIMEOUT_MS);
+  return outcome;
 }
 
 beforeEach(() => {
   jest.useFakeTimers();
   setBackend();
   queryClient.clear();
-  changeSettings({ onboarded: true, locationMode: "gps", manualPlace: null });
+  onlineManager.setOnline(true);
+  changeSettings({ onboarded: true });
+  for (const store of [usePlace, usePosition, useLocating]) store.setState(store.getInitialState());
 });
 
 test("a position is rounded before it is kept", async () => {
-  device({ current: fix(52.520008, 13.404954) });
+  device({ current: fixAt({ lat: 52.520008, lon: 13.404954 }) });
   expect(await switchToGps()).toBe("found");
-  expect(place()).toEqual({ lat: 52.52, lon: 13.4 });
+  expect(shown().place).toEqual({ lat: 52.52, lon: 13.4 });
 });
 
-test("a refusal forgets the position and falls back on the chosen city, or on none", async () => {
-  device({ status: "denied", saved: BERLIN });
+test("a lost permission forgets the position, and the chosen city stands in", async () => {
+  choosePlace(PARIS);
+  await locateIn(BERLIN);
+  device({ status: "denied" });
   await followPosition();
-  expect(place()).toBeNull();
-  changeSettings({ manualPlace: PARIS });
-  expect(place()).toEqual(PARIS);
+  expect(places()).toEqual([PARIS]);
+  expect(useLocating.getState().problem).toBe("denied");
   expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
 });
 
 test("a silent GPS gives way to the last known position after 15 s", async () => {
-  device({ lastKnown: fix(48.8534, 2.3488) });
+  device({ lastKnown: fixAt(BERLIN, MINUTE) });
   const outcome = switchToGps();
   await jest.advanceTimersByTimeAsync(14_999);
-  expect(place()).toBeNull();
+  expect(shown().place).toBeNull();
   await jest.advanceTimersByTimeAsync(1);
   expect(await outcome).toBe("found");
-  expect(place()).toEqual({ lat: 48.85, lon: 2.35 });
+  expect(shown().place).toEqual(BERLIN);
+  expect(useLocating.getState().problem).toBeNull();
 });
 
-test("a silent GPS with nothing known is reported", async () => {
-  device({});
-  const outcome = switchToGps();
-  await jest.advanceTimersByTimeAsync(15_000);
-  expect(await outcome).toBe("unavailable");
+test("a weeks-old position keeps its date, and is not taken for a current one", async () => {
+  await locateIn(BERLIN);
+  const { locatedAt } = usePosition.getState();
+  jest.setSystemTime(Date.now() + 20 * DAY);
+  device({ lastKnown: fixAt(TOKYO, 30 * DAY) });
+  await afterTimeout(switchToGps());
+  expect(usePosition.getState()).toMatchObject({ position: BERLIN, locatedAt });
+  expect(useLocating.getState().problem).toBe("unavailable");
 });
 
-test("a city chosen while the GPS searches is kept", async () => {
-  device({ lastKnown: fix(52.52, 13.41) });
+test("a silent GPS with nothing known is reported, and the chosen city stays", async () => {
+  choosePlace(PARIS);
+  device();
+  expect(await afterTimeout(switchToGps())).toBe("unavailable");
+  expect(places()).toEqual([PARIS]);
+});
+
+test("a city chosen while the GPS searches is kept, even the one that was chosen before", async () => {
+  choosePlace(PARIS);
+  device({ lastKnown: fixAt(BERLIN) });
   const outcome = switchToGps();
-  changeSettings({ locationMode: "manual", manualPlace: PARIS });
-  await jest.advanceTimersByTimeAsync(15_000);
-  await outcome;
-  expect(place()).toEqual(PARIS);
+  choosePlace(PARIS);
+  await afterTimeout(outcome);
+  expect(places()).toEqual([PARIS]);
 });
 
 test("a few streets away is the same place", async () => {
-  device({ current: fix(52.53, 13.4), saved: BERLIN });
+  await locateIn(BERLIN);
+  device({ current: fixAt({ lat: 52.53, lon: 13.4 }) });
   await followPosition();
-  expect(place()).toEqual(BERLIN);
-  expect(backendCalls).toEqual([]);
+  expect(places()).toEqual([BERLIN]);
 });
 
-test("a move takes effect once the new place has weather", async () => {
-  device({ current: fix(48.85, 2.35), saved: BERLIN });
-  setBackend({ weather: { fail: "offline" } });
+test("opened in Tokyo with no network, Berlin is marked and not renewed until Tokyo has weather", async () => {
+  await locateIn(BERLIN);
+  device({ current: fixAt(TOKYO) });
   await followPosition();
-  expect(place()).toEqual(BERLIN);
-  setBackend();
-  await followPosition();
-  expect(place()).toEqual({ lat: 48.85, lon: 2.35 });
+  expect(shown()).toMatchObject({ place: BERLIN, isFormerPlace: true });
+  const renewed = weatherQueries(places()).filter((query) => query.enabled);
+  expect(renewed.map((query) => query.queryKey)).toEqual([weatherQuery(TOKYO).queryKey]);
+
+  await fetchWeatherAt(TOKYO);
+  expect(shown()).toMatchObject({ place: TOKYO, isFormerPlace: false });
+});
+
+test("a position that needs the network is found on reconnecting, also during a silent try", async () => {
+  await locateIn(BERLIN);
+  onlineManager.setOnline(false);
+  const stop = followOnReconnect();
+  device();
+  const silentTry = followPosition();
+  await jest.advanceTimersByTimeAsync(5000);
+
+  device({ current: fixAt(TOKYO) });
+  onlineManager.setOnline(true);
+  await afterTimeout(silentTry);
+  stop();
+  expect(places()[0]).toEqual(TOKYO);
+  expect(useLocating.getState()).toEqual({ isLocating: false, problem: null });
+});
+
+test("the five places before the chosen one are kept, each once, with their weather", async () => {
+  await locateIn(BERLIN);
+  for (const lat of [1, 2, 3, 4, 5, 6, 7, 4]) choosePlace({ name: `Town ${lat}`, lat, lon: 0 });
+  expect(chosenPlaces(usePlace.getState()).map(({ lat }) => lat)).toEqual([4, 7, 6, 5, 3, 2]);
+  const kept = keptWeatherQueries(usePlace.getState(), usePosition.getState());
+  expect(kept.map(({ queryKey }) => queryKey[1])).toEqual([4, 7, 6, 5, 3, 2, BERLIN.lat]);
 });

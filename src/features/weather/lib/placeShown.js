@@ -21,3 +21,7 @@ export const placeName = ({ place, snapshot }, { t, language }) =>
   snapshot?.placeNames?.[language] ??
   snapshot?.placeName ??
   (place && t("places.here"));
+
+/** A chosen city's region and country. */
+export const placeArea = (place, language) =>
+  place.areaNames?.[language] ?? [place.region, place.country].filter(Boolean).join(", ");

@@ -23,6 +23,7 @@ export function useWeatherStatus(shown, results) {
     snapshot,
     isFormerPlace,
     placeName: placeName(shown, locale),
+    hasPlace: Boolean(place),
     needsPlace: !place && !awaitsPlace,
     isLoading: status.isLoading || awaitsPlace,
     refresh() {
@@ -38,4 +39,11 @@ export function useWeather() {
   const results = useSavedQueries(weatherQueries(places));
   const snapshots = results.map((result) => result.data);
   return useWeatherStatus(placeShown(places, snapshots), results);
+}
+
+/** False also where location is on but has given nothing, so that a chosen city stands in. */
+export function useFollowsReader() {
+  const wantsTo = usePlace((choice) => choice.locationMode === "gps");
+  const hasPosition = usePosition((saved) => saved.position !== null);
+  return wantsTo && hasPosition;
 }
