@@ -38,6 +38,8 @@ function createGazetteer(cities) {
         names: cityNames(cities, id),
       })),
 
+    timeZoneAt: (lat, lon) => `Etc/GMT${lon > 0 ? "-" : "+"}${Math.abs(Math.round(lon / 15))}`,
+
     // Weighed by size, or the middle of a big city would be named after the suburb next to it.
     namesNear(lat, lon) {
       let best = null;

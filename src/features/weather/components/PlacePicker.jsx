@@ -1,7 +1,7 @@
 import { useImperativeHandle } from "react";
 import { Linking, Platform, View } from "react-native";
 import { MAX_PLACE_QUERY } from "../../../../contract/limits";
-import Copy from "../../../shared/components/basics/Copy";
+import Announced from "../../../shared/components/basics/Announced";
 import Button from "../../../shared/components/controls/Button";
 import Field from "../../../shared/components/controls/Field";
 import Row from "../../../shared/components/controls/Row";
@@ -13,9 +13,9 @@ function GpsProblem({ problem }) {
   const { t } = useLocale();
   return (
     <View>
-      <Copy role="alert" variant="small" tone="down">
+      <Announced role="alert" variant="small" tone="down">
         {t(`places.location.${problem}`)}
-      </Copy>
+      </Announced>
       {problem === "denied" && Platform.OS !== "web" && (
         <Row label={t("places.openSettings")} onPress={() => Linking.openSettings()} />
       )}
