@@ -13,23 +13,26 @@ class ForgivingParser extends Parser {
 
 const attributeText = ([name, value]) => ` ${name}="${value.replaceAll('"', "&quot;")}"`;
 
-/** The same document with every element closed and every stray closing tag dropped. */
-export function balanceXml(xml) {
+/**
+ * The same document with every element closed and every stray closing tag dropped. `rewrite` may
+ * change attributes and texts; it is given the open elements, the innermost last.
+ */
+export function balanceXml(xml, rewrite) {
   const parts = [];
-  let depth = 0;
+  const open = [];
   const handlers = {
     onopentag(name, attributes) {
-      depth += 1;
-      if (depth > MAX_NESTING) {
+      if (open.push({ name, attributes }) > MAX_NESTING) {
         throw refusal("too_large", `The feed nests over ${MAX_NESTING} elements deep.`);
       }
+      rewrite?.element(open);
       parts.push(`<${name}${Object.entries(attributes).map(attributeText).join("")}>`);
     },
     onclosetag(name) {
-      depth -= 1;
+      open.pop();
       parts.push(`</${name}>`);
     },
-    ontext: (text) => parts.push(text),
+    ontext: (text) => parts.push(rewrite?.text(text, open) ?? text),
     oncdatastart: () => parts.push("<![CDATA["),
     oncdataend: () => parts.push("]]>"),
   };

@@ -79,6 +79,32 @@ const FIRST_ITEMS = {
     ),
     { link: PAGE },
   ],
+  "a relative link under the channel's xml:base": [
+    rssItem('<title>One</title><link> 1 </link><enclosure url="1.jpg"/>').replace(
+      "<channel>",
+      '<channel xml:base="https://site.example/">',
+    ),
+    { link: PAGE, imageUrl: IMAGE },
+  ],
+  "an RSS link with its own xml:base": [
+    rssItem('<title>A &amp; B</title><link xml:base="https://site.example/a/">../1?a&amp;b</link>'),
+    { title: "A & B", link: `${PAGE}?a&b` },
+  ],
+  "an Atom link whose xml:base is relative to the feed's": [
+    entry('<title>One</title><link xml:base="b/" href="1"/>').replace(
+      "<feed",
+      '<feed xml:base="https://site.example/a/"',
+    ),
+    { link: "https://site.example/a/b/1" },
+  ],
+  "a stray byte in UTF-8": [
+    Buffer.from(titled("Caf\xe9 opens"), "latin1"),
+    { title: "Caf\ufffd opens" },
+  ],
+  "UTF-8 that is cut inside letters": [
+    Buffer.from(titled("\xd0\x9c\xd0 \xd0\x9c\xd0"), "latin1"),
+    { title: "М\ufffd М\ufffd" },
+  ],
   "a permalink guid and no link": [
     rssItem(`<title>One</title><guid>${PAGE}</guid>`),
     { link: PAGE },
@@ -160,6 +186,20 @@ const NOT_FEEDS = {
   "binary data": Buffer.from([0x89, 0x50, 0x4e, 0x47, 0, 0xff]),
 };
 
+// Each is a document and the cause of its refusal.
+const UNREADABLE = {
+  "undeclared windows-1251": [WINDOWS_1251_TITLE, "undeclared_encoding"],
+  "undeclared Latin-1": [
+    rssBody(["Gr\xfcn", "Blau", "M\xe4rz"].map((title) => `<title>${title}</title>`)),
+    "undeclared_encoding",
+  ],
+  "windows-1251 that claims to be UTF-8": [
+    declared("utf-8") + WINDOWS_1251_TITLE,
+    "undeclared_encoding",
+  ],
+  "iso-2022-kr": [declared("iso-2022-kr") + titled("One"), "unsupported_encoding"],
+};
+
 test("feeds as publishers write them", async (t) => {
   const source = await sourceFor(t);
   const backend = await startBackend(t, { FEED_ALLOW_HOSTS: "127.0.0.1" });
@@ -185,9 +225,28 @@ test("feeds as publishers write them", async (t) => {
   for (const [name, document] of Object.entries(NOT_FEEDS)) {
     await t.test(`${name} is no feed`, async () => {
       const { status, body } = await get(document);
-      assert.deepEqual([status, body.code], [422, "not_a_feed"]);
+      assert.deepEqual([status, body.code, body.cause], [422, "not_a_feed", "not_a_feed"]);
     });
   }
+  for (const [name, [document, cause]] of Object.entries(UNREADABLE)) {
+    await t.test(`${name} is refused`, async () => {
+      const { status, body } = await get(Buffer.from(document, "latin1"));
+      assert.deepEqual([status, body.cause], [422, cause]);
+      assert.match(body.message, /encoding/);
+    });
+  }
+
+  await t.test("items with no link, or one link for all, are each kept", async () => {
+    for (const link of ["", "<link></link>", LINK]) {
+      const { items } = await read(
+        rssBody(["A", "B"].map((name) => `<title>${name}</title>${link}`)),
+      );
+      assert.deepEqual(
+        items.map(({ title }) => title),
+        ["A", "B"],
+      );
+    }
+  });
 
   await t.test("a charset in the HTTP header", async () => {
     const headers = { "content-type": 'text/xml; charset="windows-1251"' };
@@ -202,6 +261,7 @@ test("feeds as publishers write them", async (t) => {
         : rssItem("<title>One</title><link>1</link>");
     const { body } = await backend.get(feedPath(`${source.url}/old`));
     assert.equal(body.items[0].link, `${source.url}/new/1`);
+    assert.equal(body.url, `${source.url}/new/feed`);
   });
 
   await t.test("the 50 newest items are kept, newest first", async () => {
@@ -213,6 +273,29 @@ test("feeds as publishers write them", async (t) => {
       Array.from({ length: 50 }, (_, index) => 119 - index),
     );
   });
+});
+
+test("a long archive gives its newest items, in any order and with any kind of date", () => {
+  const tags = ["pubDate", "dc:date", "atom:updated", "dcterms:issued"];
+  const stories = fc.uniqueArray(fc.tuple(fc.nat(1e6), fc.constantFrom(...tags), fc.boolean()), {
+    selector: ([minute]) => minute,
+    minLength: 151,
+    maxLength: 300,
+  });
+  function itemXml([minute, tag, isQuoted]) {
+    const date = new Date(Date.UTC(2020, 0, 1, 0, minute)).toISOString();
+    const dated = `<${tag}>${isQuoted ? `<![CDATA[${date}]]>` : date}</${tag}>`;
+    return `<title>${minute}</title><!-- <item> -->${LINK}<item/>${dated}`;
+  }
+  const holds = (written) => {
+    const { items } = parseFeed({ bytes: Buffer.from(rssBody(written.map(itemXml))), url: PAGE });
+    const newest = written.map(([minute]) => minute).sort((a, b) => b - a);
+    assert.deepEqual(
+      items.map(({ title }) => Number(title)),
+      newest.slice(0, 50),
+    );
+  };
+  fc.assert(fc.property(stories, holds), { seed: 1, numRuns: 20 });
 });
 
 test("any cut or splice of a feed gives a valid answer or a 422", () => {

@@ -1,6 +1,8 @@
 import { parseAtomFeed, parseRdfFeed, parseRssFeed } from "feedsmith";
 import { refusal } from "../publishers/refusal.js";
 import { balanceXml } from "./balanceXml.js";
+import { keepNewestItems } from "./newestItems.js";
+import { hasInnerBase, resolvingBases } from "./xmlBase.js";
 
 const PARSERS = { rss: parseRssFeed, rdf: parseRdfFeed, feed: parseAtomFeed };
 // Room for licence comments, entity lists and a script's warnings before the root element.
@@ -29,20 +31,22 @@ function tryParse(parse, xml) {
 }
 
 /** The text of an RSS, RDF or Atom document, as feedsmith's `{feed, items}`. */
-export function parseFeedDocument(text) {
+export function parseFeedDocument(text, url) {
   const { parse, start } = findRoot(text);
   if (ENTITY_MADE_OF_ENTITIES.test(text.slice(0, start))) {
     throw refusal("too_large", "The feed defines entities made of other entities.");
   }
   // Without the prologue there is no DTD, so no entity is ever expanded or fetched.
-  const xml = text.slice(start);
+  const xml = keepNewestItems(text.slice(start));
   const itemEnds = Array.from(xml.matchAll(ITEM_END), (end) => end.index + end[0].length);
+  const wholeItems = xml.slice(0, itemEnds.at(-1));
+  if (hasInnerBase(xml)) return tryParse(parse, balanceXml(wholeItems, resolvingBases(url)));
   const asWritten = tryParse(parse, xml);
   if (asWritten.feed && asWritten.items.length >= itemEnds.length) {
     // An item that a truncated file leaves open may hold half a link.
     return { ...asWritten, items: asWritten.items.slice(0, itemEnds.length) };
   }
   // One unclosed tag can hide every item after it.
-  const repaired = tryParse(parse, balanceXml(xml.slice(0, itemEnds.at(-1))));
+  const repaired = tryParse(parse, balanceXml(wholeItems));
   return repaired.items.length > asWritten.items.length ? repaired : asWritten;
 }

@@ -15,7 +15,7 @@ const feed = () => longFeedBody(1);
 
 async function outcome(backend, url) {
   const { status, body } = await backend.get(feedPath(url));
-  return [status, body.code].join(" ").trim();
+  return [status, ...new Set([body.code, body.cause])].join(" ").trim();
 }
 
 test("by default a loopback server is refused in every spelling, and never reached", async (t) => {
@@ -56,7 +56,11 @@ test("sample mode opens no way to loopback", async (t) => {
 test("a publisher's refusal is 422, and its trouble 502", async (t) => {
   const source = await sourceFor(t, (url, response) => status(url.search.slice(1))(url, response));
   const backend = await startBackend(t, ALLOWED);
-  const cases = { "422 feed_unavailable": [401, 404, 410], "502 source_failed": [429, 500, 503] };
+  const cases = {
+    "422 feed_unavailable access_refused": [401, 403],
+    "422 feed_unavailable gone": [404, 410],
+    "502 source_failed": [429, 500, 503],
+  };
   for (const [expected, codes] of Object.entries(cases)) {
     for (const code of codes)
       assert.equal(await outcome(backend, `${source.url}?${code}`), expected);
@@ -77,6 +81,7 @@ test("each bomb is refused with the limit that it broke", async (t) => {
     source.answer = HOSTILE_FEEDS[name];
     const { status, body } = await backend.get(feedPath(`${source.url}/${name}`));
     assert.deepEqual([status, body.code], [422, "feed_over_limit"], name);
+    assert.equal(body.cause, name === "redirectLoop" ? "too_many_redirects" : "too_large");
     assert.match(body.message, message);
   }
 });

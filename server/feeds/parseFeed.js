@@ -80,7 +80,7 @@ function readItem({ item, time }, feedBase, siteLink) {
 
 /** A feed's bytes as `{title, items}`: the newest items, then undated ones in their own order. */
 export function parseFeed({ bytes, charset, url }) {
-  const { feed, items: written } = parseFeedDocument(decodeFeed(bytes, charset));
+  const { feed, items: written } = parseFeedDocument(decodeFeed(bytes, charset), url);
   if (written.length === 0) throw notAFeed("it has no items");
   const base = baseInside(feed, url);
   const siteLink = webLink(pageLinks(feed).find(Boolean), base) ?? webLink(url);
