@@ -5,7 +5,7 @@ import { MEGABYTE } from "../sources/units.js";
 import { feedPath } from "../testing/allSources.js";
 import { sourceFor, startBackend } from "../testing/backend.js";
 import { eventually } from "../testing/eventually.js";
-import { longFeedBody } from "../testing/feedBody.js";
+import { longFeedBody, PODCAST_ITEMS } from "../testing/feedBody.js";
 import { HOSTILE_FEEDS } from "../testing/hostileFeeds.js";
 import { status } from "../testing/sourceServer.js";
 
@@ -98,7 +98,7 @@ test("a slow drip ends at the deadline, and its connection is closed", async (t)
 });
 
 test("a compressed 10 MB podcast feed is read", async (t) => {
-  const text = longFeedBody(10_200);
+  const text = longFeedBody(PODCAST_ITEMS);
   assert.ok(text.length > 10 * MEGABYTE);
   const source = await sourceFor(t, (url, response) => {
     response.setHeader("content-encoding", "gzip");

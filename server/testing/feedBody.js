@@ -16,6 +16,9 @@ export const atomBody = (entries) =>
   `<feed xmlns="http://www.w3.org/2005/Atom" ${NAMESPACES}><title>Test feed</title>` +
   `${entries.map((entry) => `<entry>${entry}</entry>`).join("\n")}</feed>`;
 
+/** Enough for longFeedBody to pass 10 MB. */
+export const PODCAST_ITEMS = 10_200;
+
 /** A feed of `count` dated items of about a kilobyte each, oldest first. */
 export function longFeedBody(count) {
   const notes = "<p>Notes on this episode, with <a href='https://site.example/'>a link</a>.</p>";
