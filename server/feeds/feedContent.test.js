@@ -282,10 +282,11 @@ test("a long archive gives its newest items, in any order and with any kind of d
     minLength: 151,
     maxLength: 300,
   });
+  const notes = `<description><![CDATA[${"Мир </item> ".repeat(40)}]]></description>`;
   function itemXml([minute, tag, isQuoted]) {
     const date = new Date(Date.UTC(2020, 0, 1, 0, minute)).toISOString();
     const dated = `<${tag}>${isQuoted ? `<![CDATA[${date}]]>` : date}</${tag}>`;
-    return `<title>${minute}</title><!-- <item> -->${LINK}<item/>${dated}`;
+    return `<title>${minute}</title><!-- <item> -->${LINK}<item/>${notes}${dated}`;
   }
   const holds = (written) => {
     const { items } = parseFeed({ bytes: Buffer.from(rssBody(written.map(itemXml))), url: PAGE });

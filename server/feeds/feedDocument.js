@@ -1,7 +1,6 @@
 import { parseAtomFeed, parseRdfFeed, parseRssFeed } from "feedsmith";
 import { refusal } from "../publishers/refusal.js";
 import { balanceXml } from "./balanceXml.js";
-import { keepNewestItems } from "./newestItems.js";
 import { hasInnerBase, resolvingBases } from "./xmlBase.js";
 
 const PARSERS = { rss: parseRssFeed, rdf: parseRdfFeed, feed: parseAtomFeed };
@@ -37,7 +36,7 @@ export function parseFeedDocument(text, url) {
     throw refusal("too_large", "The feed defines entities made of other entities.");
   }
   // Without the prologue there is no DTD, so no entity is ever expanded or fetched.
-  const xml = keepNewestItems(text.slice(start));
+  const xml = text.slice(start);
   const itemEnds = Array.from(xml.matchAll(ITEM_END), (end) => end.index + end[0].length);
   const wholeItems = xml.slice(0, itemEnds.at(-1));
   if (hasInnerBase(xml)) return tryParse(parse, balanceXml(wholeItems, resolvingBases(url)));

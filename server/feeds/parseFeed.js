@@ -3,6 +3,7 @@ import { parseFeedDate } from "./feedDate.js";
 import { notAFeed, parseFeedDocument } from "./feedDocument.js";
 import { decodeFeed, refuseUnreadable } from "./feedText.js";
 import { findThumbnail } from "./findThumbnail.js";
+import { keepNewestItems } from "./newestItems.js";
 import { htmlToText, tidyLine, titleToText } from "./plainText.js";
 import { baseInside, webLink } from "./webLink.js";
 
@@ -80,7 +81,8 @@ function readItem({ item, time }, feedBase, siteLink) {
 
 /** A feed's bytes as `{title, items}`: the newest items, then undated ones in their own order. */
 export function parseFeed({ bytes, charset, url }) {
-  const { feed, items: written } = parseFeedDocument(decodeFeed(bytes, charset), url);
+  const text = decodeFeed(keepNewestItems(bytes), charset);
+  const { feed, items: written } = parseFeedDocument(text, url);
   if (written.length === 0) throw notAFeed("it has no items");
   const base = baseInside(feed, url);
   const siteLink = webLink(pageLinks(feed).find(Boolean), base) ?? webLink(url);

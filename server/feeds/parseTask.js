@@ -1,4 +1,5 @@
 import { ApiError } from "../errors.js";
+import { release } from "../sources/release.js";
 import { parseFeed } from "./parseFeed.js";
 
 /** Returns refusals as data, since an error loses its class and code between threads. */
@@ -8,5 +9,7 @@ export function parseTask(task) {
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
     return { refused: [error.details.cause, error.message] };
+  } finally {
+    release(task.bytes.buffer);
   }
 }

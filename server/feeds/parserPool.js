@@ -14,14 +14,15 @@ export function createParserPool(maxThreads) {
     minThreads: 0,
     maxThreads,
     idleTimeout: MINUTE,
-    resourceLimits: { maxOldGenerationSizeMb: MAX_PARSER_HEAP_MB, maxYoungGenerationSizeMb: 8 },
+    resourceLimits: { maxOldGenerationSizeMb: MAX_PARSER_HEAP_MB, maxYoungGenerationSizeMb: 4 },
   });
   // A worker that dies between tasks is replaced; an unheard error would end the process.
   pool.on("error", () => {});
 
   return {
     async parse(task, signal) {
-      const { feed, refused } = await pool.run(task, { signal }).catch((error) => {
+      const options = { signal, transferList: [task.bytes.buffer] };
+      const { feed, refused } = await pool.run(task, options).catch((error) => {
         if (signal.aborted) throw timedOut("The feed");
         if (error.code !== "ERR_WORKER_OUT_OF_MEMORY") throw error;
         throw refusal("too_large", "The feed needs too much memory to read.");

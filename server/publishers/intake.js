@@ -24,11 +24,13 @@ export function createIntake({ digesters }) {
     async function makeRoom(size) {
       if (size > LARGE_BYTES) exits.large ??= await enterLarge(client, signal);
     }
+    async function digestInTurn(downloaded) {
+      exits.digest = await enterDigest(client, signal);
+      return digest(downloaded);
+    }
     try {
       exits.download = await enterDownload(client, signal);
-      const downloaded = await download(url, { ...source, makeRoom }, signal);
-      exits.digest = await enterDigest(client, signal);
-      return await digest(downloaded);
+      return await download(url, { ...source, makeRoom }, signal, digestInTurn);
     } finally {
       for (const leave of Object.values(exits)) leave();
     }

@@ -1,5 +1,6 @@
 import { create as createClient } from "axios";
 import { ApiError, PauseRequestedError } from "../errors.js";
+import { release } from "./release.js";
 import { MEGABYTE } from "./units.js";
 
 export const PRODUCT = "DailyBriefing/1.0";
@@ -37,29 +38,22 @@ function asApiError(error, { name, explain }, signal) {
   );
 }
 
-async function readBody(response, { name, maxBytes, tooLarge = failed, makeRoom }) {
+async function readBody(response, body, { name, maxBytes, tooLarge = failed, makeRoom }) {
   async function allow(size) {
     if (size > maxBytes) throw tooLarge(`${name} sent more than ${maxBytes / MEGABYTE} MB.`);
     await makeRoom?.(size);
   }
   await allow(Number(response.headers["content-length"] ?? 0));
-  const chunks = [];
-  let size = 0;
   // The stream is already decompressed, so a gzip bomb stops at the same limit.
   for await (const chunk of response.data) {
-    size += chunk.length;
-    await allow(size);
-    chunks.push(chunk);
+    const size = body.byteLength;
+    await allow(size + chunk.length);
+    body.resize(size + chunk.length);
+    new Uint8Array(body).set(chunk, size);
   }
-  return Buffer.concat(chunks, size);
 }
 
-/**
- * One bounded GET, whose every failure is an ApiError. `source` is `{name, maxBytes, request}`,
- * where `request` holds axios options, with `explain` and `tooLarge` to word particular failures.
- * The download waits for `source.makeRoom(size)` as it grows.
- */
-export async function download(url, source, signal) {
+async function receive(url, body, source, signal) {
   let response;
   try {
     response = await client.get(url, { ...source.request, signal });
@@ -68,11 +62,26 @@ export async function download(url, source, signal) {
     if (status >= 300 && !isUnchanged) {
       throw source.explain({ status }) ?? statusFailure(source.name, response);
     }
-    const bytes = await readBody(response, source);
-    return { bytes, isUnchanged, headers, finalUrl: request.res.responseUrl ?? url };
+    await readBody(response, body, source);
+    return { isUnchanged, headers, finalUrl: request.res.responseUrl ?? url };
   } catch (error) {
     response?.request.destroy();
     throw asApiError(error, source, signal);
+  }
+}
+
+/**
+ * One bounded GET, whose every failure is an ApiError. `source` is `{name, maxBytes, request}`,
+ * where `request` holds axios options, with `explain` and `tooLarge` to word particular failures.
+ * The download waits for `source.makeRoom(size)` as it grows. Its `bytes` last until `digest` ends.
+ */
+export async function download(url, source, signal, digest) {
+  const body = new ArrayBuffer(0, { maxByteLength: source.maxBytes });
+  try {
+    const answer = await receive(url, body, source, signal);
+    return await digest({ ...answer, bytes: new Uint8Array(body, 0, body.byteLength) });
+  } finally {
+    release(body);
   }
 }
 
@@ -87,8 +96,8 @@ export async function downloadJson(url, { name, maxBytes, headers }, signal) {
   const request = { maxRedirects: 0, headers: { Accept: "application/json", ...headers } };
   const explain = ({ status }) =>
     adviceOn(status) && failed(`${name} answered with status ${status}. ${adviceOn(status)}`);
-  const { bytes } = await download(url, { name, maxBytes, request, explain }, signal);
-  const text = new TextDecoder().decode(bytes);
+  const decode = ({ bytes }) => new TextDecoder().decode(bytes);
+  const text = await download(url, { name, maxBytes, request, explain }, signal, decode);
   try {
     return JSON.parse(text);
   } catch {
