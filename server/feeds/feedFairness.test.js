@@ -44,6 +44,15 @@ test("one reader's nine endless podcasts hold up no listed feed and no other rea
 test("one reader's 150 silent feeds take only that reader's share of connections", (t) =>
   assertOthersAreServed(t, 150, () => undefined, 24));
 
+test("large feeds that run out of time while they wait their turn end cleanly", async (t) => {
+  const { backend, source } = await startConfigured(t, { SOURCE_TIMEOUT_MS: "500" });
+  source.answer = (url, response) => {
+    response.writeHead(200, { "content-length": 10 * MEGABYTE }).write("<rss>");
+  };
+  const answers = await Promise.all(times(4, (n) => backend.get(feedPath(`${source.url}/${n}`))));
+  assert.deepEqual(new Set(answers.map(({ status }) => status)), new Set([504]));
+});
+
 test("a reader's large feeds take turns, and are all read", async (t) => {
   const { backend, source } = await startConfigured(t);
   const large = longFeedBody(1500);

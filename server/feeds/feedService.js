@@ -23,7 +23,7 @@ export function createFeedService({ settings, config, samples, feedReader, now }
 
   return async function getFeed({ url, fresh }, { origin, client }) {
     // Without the query, which would make any number of addresses out of one feed.
-    if (fresh) checks.count(`${client} ${url.split("?")[0]}`);
+    if (fresh) checks.enforce(`${client} ${url.split("?")[0]}`);
     const sampleUrl = samples?.locateFeed(url);
     const isListed = config.current.listedFeedUrls.has(url);
 

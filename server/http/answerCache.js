@@ -33,51 +33,44 @@ function cacheControl({ isPublic, validUntil }, time) {
   return `public, max-age=0, s-maxage=${Math.max(0, Math.floor((validUntil - time) / SECOND))}`;
 }
 
-function send(answer, reply, time) {
-  // Nothing is left for Fastify's serialiser and hooks to do, and this is the hottest path.
-  reply.hijack();
-  reply.raw.writeHead(200, [...answer.headers, "cache-control", cacheControl(answer, time)]);
-  reply.raw.end(answer.bytes);
-}
+const acceptsGzip = (request) => ACCEPTS_GZIP.test(request.headers["accept-encoding"]);
 
-function createStore(mayGzip, now) {
-  const answers = new LRUCache({
+const createStore = () =>
+  new LRUCache({
     maxSize: MAX_BYTES_PER_ENCODING,
     sizeCalculation: ({ bytes }, url) => bytes.length + url.length + ENTRY_OVERHEAD_BYTES,
   });
+
+/** Keeps answers as ready bytes, so a repeated request is not parsed, built or compressed again. */
+export function createAnswerCache(now) {
+  const [gzipped, plain] = [createStore(), createStore()];
+  const storeFor = (request) => (acceptsGzip(request) ? gzipped : plain);
   const once = createSingleFlight();
 
+  function find(request) {
+    const answer = storeFor(request).get(request.url);
+    return answer && now() < answer.validUntil ? answer : undefined;
+  }
+
   async function build(request, produce) {
-    const { body, validUntil = 0, isPublic = false } = await produce(request);
-    const answer = { ...encode(body, mayGzip), validUntil, isPublic };
-    if (validUntil > now()) answers.set(request.url, answer);
+    const { body, validUntil = 0, isPublic = false } = await produce();
+    const answer = { ...encode(body, acceptsGzip(request)), validUntil, isPublic };
+    if (validUntil > now()) storeFor(request).set(request.url, answer);
     return answer;
   }
 
   return {
-    serve(request, reply, produce) {
-      const time = now();
-      const ready = answers.get(request.url);
-      if (ready && time < ready.validUntil) return send(ready, reply, time);
+    find,
+    /** `produce()` gives `{body, validUntil?, isPublic?}`. */
+    findOrBuild(request, produce) {
       // By host too, since the links of sample stories depend on it.
-      const built = once(`${request.host} ${request.url}`, () => build(request, produce));
-      return built.then((answer) => send(answer, reply, now()));
+      const key = `${acceptsGzip(request)} ${request.host} ${request.url}`;
+      return find(request) ?? once(key, () => build(request, produce));
     },
-    clear: () => answers.clear(),
-  };
-}
-
-/** Keeps answers as ready bytes, so a repeated request is not parsed, built or compressed again. */
-export function createAnswerCache(now) {
-  const [gzipped, plain] = [createStore(true, now), createStore(false, now)];
-  return {
-    /** A route handler for `produce(request)`, which gives `{body, validUntil?, isPublic?}`. */
-    handler: (produce) => (request, reply) =>
-      (ACCEPTS_GZIP.test(request.headers["accept-encoding"]) ? gzipped : plain).serve(
-        request,
-        reply,
-        produce,
-      ),
+    send(answer, response) {
+      response.writeHead(200, [...answer.headers, "cache-control", cacheControl(answer, now())]);
+      response.end(answer.bytes);
+    },
     clear() {
       gzipped.clear();
       plain.clear();

@@ -1,4 +1,6 @@
 import assert from "node:assert/strict";
+import { connect } from "node:net";
+import { text } from "node:stream/consumers";
 import { test } from "node:test";
 import { MINUTE } from "../../contract/time.js";
 import { feedPath } from "../testing/allSources.js";
@@ -118,6 +120,33 @@ test("the rate limit spans the routes, and only a trusted proxy names the client
     assert.ok(answers[2].headers.get("retry-after") > 0);
     assert.equal((await backend.get("/healthz")).status, 200);
   }
+});
+
+test("an IPv6 /64 is one client, and so are both spellings of an IPv4 address", async (t) => {
+  const backend = await startBackend(t, { RATE_LIMIT: "1", TRUST_PROXY: "true" });
+  const clients = [
+    ["2001:db8:0:1::1", 200],
+    ["2001:DB8:0:1:f::2", 429],
+    ["2001:db8:0:2::1", 200],
+    ["192.0.2.1", 200],
+    ["::ffff:192.0.2.1", 429],
+    ["no:address", 200],
+  ];
+  for (const [from, expected] of clients) {
+    assert.equal(
+      (await backend.get("/config", { "x-forwarded-for": from })).status,
+      expected,
+      from,
+    );
+  }
+});
+
+test("a request that is no HTTP, or far too long, gets an error with a code", async (t) => {
+  const backend = await startBackend(t);
+  const tooLong = await backend.get(`/feed?url=${"a".repeat(20_000)}`);
+  assert.deepEqual([tooLong.status, tooLong.body.code], [431, "bad_request"]);
+  const socket = connect(new URL(backend.url).port, "127.0.0.1").end("hello\r\n\r\n");
+  assert.match(await text(socket), /^HTTP\/1.1 400 [^]*"code":"bad_request"/);
 });
 
 test("no log line or error holds an address, coordinates, text, feed URL or key", async (t) => {

@@ -1,22 +1,15 @@
-import rateLimiter, { normalizeIP } from "@fastify/rate-limit";
-import { MINUTE, SECOND } from "../../contract/time.js";
+import { SECOND } from "../../contract/time.js";
 import { ApiError } from "../errors.js";
 import { createFeedService } from "../feeds/feedService.js";
 import { createQuoteService } from "../quotes/quoteService.js";
 import { createThumbnailService } from "../thumbnails/thumbnailService.js";
 import { createWeatherService } from "../weather/weatherService.js";
 import { API_HEADERS } from "./answerCache.js";
+import { createClientOf } from "./clientOf.js";
 import { readQuery } from "./queries.js";
+import { createRateLimit } from "./rateLimit.js";
 
 const CONFIG_FRESH_MS = 30 * SECOND;
-const MAX_TRACKED_CLIENTS = 50_000;
-
-// A shared cache would hand one client's counts to the others.
-const NO_COUNT_HEADERS = {
-  "x-ratelimit-limit": false,
-  "x-ratelimit-remaining": false,
-  "x-ratelimit-reset": false,
-};
 
 const THUMBNAIL_HEADERS = {
   ...API_HEADERS,
@@ -30,23 +23,33 @@ function originOf({ protocol, host }) {
   return origin;
 }
 
-const callerOf = (request) => ({ origin: originOf(request), client: normalizeIP(request.ip) });
+/** Sends ready answers before Fastify sees the request, which would double their cost. */
+function addShortcut(app, answers, admits) {
+  app.server.removeAllListeners("request").on("request", (request, response) => {
+    const answer = request.method === "GET" && answers.find(request);
+    if (answer && admits(request)) answers.send(answer, response);
+    else app.routing(request, response);
+  });
+}
 
-/** The five routes of the spec, behind one rate limit. */
+/** The five routes of the spec behind one rate limit, and thumbnails behind another. */
 export async function apiRoutes(app, { context }) {
   const { settings, config, answers, gazetteer, samples, now } = context;
-  await app.register(rateLimiter, {
-    max: settings.rateLimit,
-    timeWindow: MINUTE,
-    cache: MAX_TRACKED_CLIENTS,
-    addHeadersOnExceeding: NO_COUNT_HEADERS,
-    errorResponseBuilder: (request, { max, after }) =>
-      new ApiError("too_many_requests", `Over ${max} requests a minute. Try again in ${after}.`),
-  });
+  const clientOf = createClientOf(settings.trustProxy);
+  const requests = createRateLimit(settings.rateLimit, "requests");
+  // Counted apart, so that scrolling through the news never costs a reader the briefing.
+  const thumbnails = createRateLimit(settings.rateLimit, "thumbnails");
+  addShortcut(app, answers, (request) => requests.admits(clientOf(request)));
 
   function route(path, parameters, produce) {
-    const answer = (request) => produce(readQuery(request.query, parameters), callerOf(request));
-    app.get(path, answers.handler(answer));
+    app.get(path, async (request, reply) => {
+      const client = clientOf(request.raw);
+      requests.enforce(client);
+      const answer = await answers.findOrBuild(request, () =>
+        produce(readQuery(request.query, parameters), { client, origin: originOf(request) }),
+      );
+      answers.send(answer, reply.hijack().raw);
+    });
   }
 
   route("/config", [], () => ({
@@ -64,10 +67,10 @@ export async function apiRoutes(app, { context }) {
   route("/feed", ["url", "fresh"], createFeedService(context));
 
   const getThumbnail = createThumbnailService(context);
-  // Counted apart, so that scrolling through the news never costs a reader the briefing.
-  const ownCount = { config: { rateLimit: { cache: MAX_TRACKED_CLIENTS } } };
-  app.get("/thumbnail", ownCount, async (request, reply) => {
-    const picture = await getThumbnail(readQuery(request.query, ["url"]), callerOf(request));
+  app.get("/thumbnail", async (request, reply) => {
+    const client = clientOf(request.raw);
+    thumbnails.enforce(client);
+    const picture = await getThumbnail(readQuery(request.query, ["url"]), { client });
     return reply.headers(THUMBNAIL_HEADERS).send(picture);
   });
 }

@@ -3,7 +3,7 @@ import { REQUEST_TIMEOUT_MS } from "../../contract/limits.js";
 import { storyPages } from "../samples/storyPages.js";
 import { API_HEADERS } from "./answerCache.js";
 import { apiRoutes } from "./apiRoutes.js";
-import { createErrorHandler, notFound } from "./errorAnswers.js";
+import { createErrorHandler, notFound, refuseUnreadableRequest } from "./errorAnswers.js";
 import { webApp } from "./webApp.js";
 
 const PREFLIGHT_HEADERS = {
@@ -22,6 +22,7 @@ export function createApp(context, webRoot) {
     // To clients a 503 means "not configured", so requests during a shutdown are still served.
     return503OnClosing: false,
     frameworkErrors: sendError,
+    clientErrorHandler: refuseUnreadableRequest,
   });
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(notFound(), request, reply));

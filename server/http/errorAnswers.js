@@ -23,3 +23,19 @@ export const createErrorHandler = (log) => (error, request, reply) => {
     .headers({ ...API_HEADERS, ...headers, "cache-control": "no-store" })
     .send({ code, message, ...details });
 };
+
+const STATUS_BY_PARSER_ERROR = { HPE_HEADER_OVERFLOW: 431, ERR_HTTP_REQUEST_TIMEOUT: 408 };
+
+/** Answers a request that Node could not read, and that so never became one. */
+export function refuseUnreadableRequest(error, socket) {
+  const { statusCode, ...answer } = describe({
+    statusCode: STATUS_BY_PARSER_ERROR[error.code] ?? 400,
+  });
+  const headers = Object.entries({ ...API_HEADERS, connection: "close" });
+  const head = [
+    `HTTP/1.1 ${statusCode} ${STATUS_CODES[statusCode]}`,
+    ...headers.map((header) => header.join(": ")),
+  ];
+  if (socket.writable) socket.write(`${head.join("\r\n")}\r\n\r\n${JSON.stringify(answer)}`);
+  socket.destroy();
+}
