@@ -2,6 +2,7 @@ import { configQuery, currentConfig } from "../../../shared/queries/configQuery"
 import { removeCached } from "../../../shared/storage/cacheStorage";
 import { feedQuery } from "../../news/queries/feedQuery";
 import { useFeeds } from "../../news/stores/feedsStore";
+import { keptWeatherQueries } from "../../weather/queries/weatherQuery";
 import { briefingQueries } from "../lib/briefingInputs";
 import { currentRecords } from "../stores/briefingRecords";
 import { useWidgets } from "../stores/widgetsStore";
@@ -13,6 +14,7 @@ export function sweepCache() {
   const wanted = [
     configQuery,
     ...Object.values(briefingQueries(records, currentConfig())).flat(),
+    ...keptWeatherQueries(records.place, records.position),
     ...useFeeds.getState().feeds.map(feedQuery),
   ];
   return removeCached({ except: wanted.map((query) => query.meta.savedAs) });
