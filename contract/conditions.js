@@ -32,6 +32,9 @@ const CONDITIONS = {
 };
 const UNKNOWN = ["unknown", "conditions unknown", "нет данных об облачности"];
 
+/** The depth of snow that the weather source gives for a millimetre of water. */
+export const SNOW_CM_PER_MM = 0.7;
+
 export const CONDITION_CODES = Object.keys(CONDITIONS).map(Number);
 
 export const conditionKind = (code) => (CONDITIONS[code] ?? UNKNOWN)[0];

@@ -6,7 +6,7 @@ import { createLocale } from "../src/shared/i18n/createLocale";
 const iso = (at) => new Date(at).toISOString();
 
 export const localeOf = (language, more) =>
-  createLocale({ language, tempUnit: "C", uses24Hours: true, ...more });
+  createLocale({ language, tempUnit: "C", windUnit: "kph", uses24Hours: true, ...more });
 
 const MILD = {
   tempC: 7,
@@ -18,7 +18,7 @@ const MILD = {
 };
 
 /**
- * A full snapshot fetched at `now`, in a zone `offset` minutes from UTC. `hour(n)` gives what
+ * A snapshot of four days, fetched at `now`, in a zone `offset` minutes from UTC. `hour(n)` gives what
  * differs in the hour that starts n hours after the place's last midnight; `day(n)` likewise.
  */
 export function buildSnapshot({ now, offset = 0, hour = () => ({}), day = () => ({}), ...more }) {
@@ -51,7 +51,7 @@ export function buildSnapshot({ now, offset = 0, hour = () => ({}), day = () => 
     placeName: "Berlin",
     placeNames: { en: "Berlin", ru: "Берлин" },
     utcOffsets: [{ from: iso(midnight - DAY), minutes: offset }],
-    pastHours: hours(thisHour - 12, thisHour),
+    pastHours: hours(thisHour - 24, thisHour),
     hourly: hours(thisHour, 96),
     daily: [0, 1, 2, 3].map(dayRow),
     yesterday: dayRow(-1),

@@ -11,7 +11,7 @@ import {
 } from "./fields.js";
 import { placeNames } from "./place.js";
 
-/** Chance, amount and UV describe the hour that starts at `time`. */
+/** Code, chance, amounts, gust and UV describe the hour that starts at `time`. */
 const weatherHour = v.object({
   time: instant,
   tempC: figure,
@@ -19,11 +19,15 @@ const weatherHour = v.object({
   conditionCode: unknownOr(figure),
   rainChancePct: unknownOr(between(0, 100)),
   precipMm: unknownOr(figure),
+  snowCm: unknownOr(figure),
   windKph: unknownOr(figure),
+  gustKph: unknownOr(figure),
   humidity: unknownOr(between(0, 100)),
   uvIndex: unknownOr(figure),
   isDay: unknownOr(v.boolean()),
 });
+
+export const weatherHours = listOf(weatherHour, 120);
 
 const weatherDay = v.object({
   date: calendarDate,
@@ -51,7 +55,9 @@ export const weatherSnapshot = v.object({
   // The place's offsets over the forecast, oldest first, so that a phone needs no zone database.
   utcOffsets: v.optional(listOf(v.object({ from: instant, minutes: between(-900, 900) }), 8), []),
   pastHours: v.optional(listOf(weatherHour, 24), []),
-  hourly: listOf(weatherHour, 120),
+  hourly: weatherHours,
+  // The rest of the week. Only the Weather tab reads it, and holds it to `weatherHours` then.
+  laterHours: v.optional(listOf(v.unknown(), 120), []),
   daily: listOf(weatherDay, 16),
   yesterday: unknownOr(weatherDay),
   credit: unknownOr(v.object({ text: v.string(), url: unknownOr(webUrl) })),

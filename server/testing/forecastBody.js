@@ -7,7 +7,7 @@ const MILD_AND_DRY = {
   relative_humidity_2m: 60,
   weather_code: 2,
   wind_speed_10m: 10,
-  is_day: 1,
+  wind_gusts_10m: 18,
   precipitation_probability: 0,
   precipitation: 0,
   uv_index: 1,

@@ -1,6 +1,6 @@
 import { downloadJson } from "../sources/download.js";
 import { MEGABYTE } from "../sources/units.js";
-import { conditionsAt } from "./forecastAt.js";
+import { conditionsAt, WEEK_DAYS } from "./forecastAt.js";
 import { readForecast, WANTED_VARIABLES } from "./readForecast.js";
 
 const SOURCE = { name: "The weather source", maxBytes: 2 * MEGABYTE };
@@ -15,8 +15,8 @@ function forecastUrl(baseUrl, { lat, lon }) {
     // ISO labels go wrong after a clock change.
     timeformat: "unixtime",
     past_days: 1,
-    // The fourth day is spare, so that three are left after midnight.
-    forecast_days: 4,
+    // The spare day closes the week's last hour, and leaves a whole week after midnight.
+    forecast_days: WEEK_DAYS + 1,
     ...WANTED_VARIABLES,
   };
   for (const [name, value] of Object.entries(query)) url.searchParams.set(name, value);

@@ -2,9 +2,10 @@ import { DAY, HOUR, MINUTE } from "../../contract/time.js";
 import { dateAt, unusableForecast } from "./readForecast.js";
 import { offsetReader, offsetsBetween } from "./zone.js";
 
-const MAX_HOURS = 120;
-const PAST_HOURS = 12;
-const MAX_DAYS = 4;
+// Three days unopened, and then the whole of the fourth.
+const NEAR_HOURS = 100;
+const PAST_HOURS = 24;
+export const WEEK_DAYS = 7;
 // Some models stamp "current" at the last whole hour, and the cache adds to its age.
 const CURRENT_HOLDS_MS = 90 * MINUTE;
 
@@ -22,24 +23,27 @@ export function conditionsAt({ current, currentTime, hours }, time) {
 /** The weather fields of a snapshot, as they stand at `time`. */
 export function forecastAt(forecast, time) {
   const conditions = conditionsAt(forecast, time);
-  const isOver = (hour) => hour.time + HOUR <= time;
-  const pastHours = forecast.hours.filter(isOver).slice(-PAST_HOURS);
-  const hourly = forecast.hours.filter((hour) => !isOver(hour)).slice(0, MAX_HOURS);
+  const endingWithin = (from, to) =>
+    forecast.hours.filter((hour) => hour.time + HOUR > from && hour.time + HOUR <= to);
+  const weekEnd = time + WEEK_DAYS * DAY;
+  const pastHours = endingWithin(time - PAST_HOURS * HOUR, time).slice(-PAST_HOURS);
+  const coming = endingWithin(time, weekEnd).slice(0, WEEK_DAYS * 24);
 
   const zoneOffsetAt = forecast.timeZone && offsetReader(forecast.timeZone);
   const offsetAt = zoneOffsetAt || (() => forecast.offsetMinutes);
   const offsetMs = offsetAt(time) * MINUTE;
   const [yesterday, today] = [dateAt(time - DAY, offsetMs), dateAt(time, offsetMs)];
-  const spanStart = Math.min((pastHours[0] ?? hourly[0])?.time ?? time, time);
-  const offsets = offsetsBetween(offsetAt, spanStart, time + MAX_HOURS * HOUR);
+  const spanStart = Math.min((pastHours[0] ?? coming[0])?.time ?? time, time);
+  const offsets = offsetsBetween(offsetAt, spanStart, weekEnd);
 
   return {
     ...conditions,
     timeZone: zoneOffsetAt ? forecast.timeZone : null,
     utcOffsets: offsets.map(({ from, minutes }) => ({ from: iso(from), minutes })),
     pastHours: pastHours.map(withIsoTime),
-    hourly: hourly.map(withIsoTime),
-    daily: forecast.days.filter(({ date }) => date >= today).slice(0, MAX_DAYS),
+    hourly: coming.slice(0, NEAR_HOURS).map(withIsoTime),
+    laterHours: coming.slice(NEAR_HOURS).map(withIsoTime),
+    daily: forecast.days.filter(({ date }) => date >= today).slice(0, WEEK_DAYS),
     yesterday: forecast.days.find(({ date }) => date === yesterday) ?? null,
   };
 }

@@ -16,6 +16,7 @@ export default function LocaleProvider({ children }) {
   // Deferred, so that redrawing every screen does not block the tap that asked for it.
   const language = useDeferredValue(useSettings((settings) => settings.language));
   const tempUnit = useDeferredValue(useUnits((units) => units.tempUnit));
+  const windUnit = useDeferredValue(useUnits((units) => units.windUnit));
   const { t } = useTranslation("translation", { i18n, lng: language });
   const [uses24Hours, setUses24Hours] = useState(deviceUses24Hours);
   useEffect(() => onForeground(() => setUses24Hours(deviceUses24Hours())), []);
@@ -24,8 +25,8 @@ export default function LocaleProvider({ children }) {
   }, [language]);
 
   const locale = useMemo(
-    () => createLocale({ language, tempUnit, uses24Hours, t }),
-    [language, tempUnit, uses24Hours, t],
+    () => createLocale({ language, tempUnit, windUnit, uses24Hours, t }),
+    [language, tempUnit, windUnit, uses24Hours, t],
   );
   return <LocaleContext value={locale}>{children}</LocaleContext>;
 }

@@ -1,5 +1,4 @@
 import { View } from "react-native";
-import AfterLaunch from "../../../shared/components/layout/AfterLaunch";
 import Sentence from "../../../shared/components/basics/Sentence";
 import { useSheet } from "../../../shared/hooks/useSheet";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
@@ -30,14 +29,13 @@ export default function WeatherBlock({ weather, reading }) {
         {reading && <PlaceNote weather={weather} />}
         {reading && (
           <View className="flex-row flex-wrap items-center gap-x-3">
-            <AfterLaunch width={ICON} height={ICON}>
-              <ConditionIcon
-                code={reading.current.conditionCode}
-                isDay={reading.current.isDay}
-                size={ICON}
-                palette={palette}
-              />
-            </AfterLaunch>
+            <ConditionIcon
+              code={reading.current.conditionCode}
+              isDay={reading.current.isDay}
+              size={ICON}
+              palette={palette}
+            />
+
             <Sentence className="shrink grow basis-scaled-192">
               {describeWeather(reading, locale)}
             </Sentence>

@@ -1,8 +1,6 @@
 import { conditionKind, conditionText } from "../../../../contract/conditions";
 import { capitalise } from "../../../shared/i18n/createLocale";
 
-const WORTH_COMPARING_C = 3;
-
 /** The present conditions in lower case, or null where the source gave none. */
 export function conditionWords({ conditionCode, isDay }, language) {
   if (conditionKind(conditionCode) === "unknown") return null;
@@ -45,11 +43,8 @@ function precipitation({ hoursLeft, outlook, current }, { t, hour }) {
   return again ? `${stops} ${t(`weather.say.${again.wet}.starts`, { hour: values.again })}` : stops;
 }
 
-function comparison({ today, yesterday }, { t, tempGap }) {
-  if (!today || !yesterday) return null;
-  // To a tenth, as the figures come: 8.2 − 5.2 must be 3.
-  const gap = Number((today.maxC - yesterday.maxC).toFixed(1));
-  if (Math.abs(gap) < WORTH_COMPARING_C) return null;
+function comparison({ warmerThanYesterdayC: gap }, { t, tempGap }) {
+  if (gap === null) return null;
   return t(gap > 0 ? "weather.say.warmer" : "weather.say.colder", { gap: tempGap(Math.abs(gap)) });
 }
 
