@@ -22,7 +22,17 @@ module.exports = {
       android: { app_name: "Сводка дня" },
     },
   },
-  ios: { bundleIdentifier: APP_ID, infoPlist: { NSLocationDefaultAccuracyReduced: true } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    infoPlist: {
+      NSLocationDefaultAccuracyReduced: true,
+      // Feeds still link to http:// articles. The app's own requests stay held to https.
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoadsInWebContent: true,
+        NSAllowsLocalNetworking: true,
+      },
+    },
+  },
   android: {
     package: APP_ID,
     allowBackup: false,
@@ -59,6 +69,15 @@ module.exports = {
         imageWidth: 200,
         backgroundColor: "#FAFAFA",
         dark: { backgroundColor: "#171515" },
+      },
+    ],
+    [
+      "expo-build-properties",
+      {
+        // Without scenes, an app built with Xcode 27 is stopped at launch.
+        ios: { enableSceneSupport: true },
+        // For http:// articles: Android has no switch for web content alone.
+        android: { usesCleartextTraffic: true },
       },
     ],
     "expo-background-fetch",

@@ -30,11 +30,12 @@ const hermesRules = {
     ),
   ],
 };
+const ITERATOR_SOURCES = ["keys", "values", "entries", "matchAll"];
 const anyOf = (names) => `/^(${names.join("|")})$/`;
 const hermesCalls = [
   `CallExpression > .callee[property.name=${anyOf(Object.values(HERMES_LACKS.methods).flat())}]`,
   // `Object.keys(x).map()` is on an array; `map.keys().map()` is on an iterator.
-  `CallExpression > .callee[property.name!="next"] > CallExpression.object[callee.object.name!="Object"][callee.property.name=${anyOf(HERMES_LACKS.iteratorSources)}]`,
+  `CallExpression > .callee[property.name!="next"] > CallExpression.object[callee.object.name!="Object"][callee.property.name=${anyOf(ITERATOR_SOURCES)}]`,
 ].map((selector) => ({ selector, message }));
 
 module.exports = defineConfig([

@@ -7,7 +7,7 @@ import { REQUEST_TIMEOUT_MS } from "../../../contract/limits";
 const DEVELOPMENT_PORT = 8080;
 
 function backendAddress() {
-  if (Platform.OS === "web" && !__DEV__) return "";
+  if (!__DEV__) return Platform.OS === "web" ? "" : Constants.expoConfig.extra.apiUrl;
   const { extra, hostUri = "localhost" } = Constants.expoConfig ?? {};
   // Without API_URL, the backend is on the computer that serves the development bundle.
   return extra?.apiUrl ?? `http://${hostUri.split(":")[0]}:${DEVELOPMENT_PORT}`;

@@ -8,9 +8,23 @@ import Copy from "../../../shared/components/basics/Copy";
 import IconButton from "../../../shared/components/controls/IconButton";
 import Notice from "../../../shared/components/dataState/Notice";
 import Screen from "../../../shared/components/layout/Screen";
+import { useAnnouncement } from "../../../shared/hooks/useAnnouncement";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 
 const isWebPage = (url) => /^https?:\/\//i.test(url);
+// Pages build their embeds in about:blank frames. Only iOS says which frame asks.
+const mayLoad = ({ url, isTopFrame }) => isTopFrame === false || isWebPage(url);
+
+function PageFailed({ onRetry }) {
+  const { t } = useLocale();
+  const message = t("news.pageFailed");
+  useAnnouncement(message);
+  return (
+    <View className="absolute inset-0 bg-page p-margin">
+      <Notice message={message} action={t("common.retry")} onPress={onRetry} />
+    </View>
+  );
+}
 
 export default function ArticleScreen() {
   const { t } = useLocale();
@@ -29,15 +43,10 @@ export default function ArticleScreen() {
     useCallback(() => BackHandler.addEventListener("hardwareBackPress", goBack).remove, [goBack]),
   );
 
-  const failure = (
-    <View className="absolute inset-0 bg-page p-margin">
-      <Notice
-        message={t("news.pageFailed")}
-        action={t("common.retry")}
-        onPress={() => browser.current?.reload()}
-      />
-    </View>
-  );
+  // Left alone, Android loads a link to a new window in a hidden browser that has no guard.
+  const openHere = (url) => {
+    if (isWebPage(url)) browser.current.injectJavaScript(`location.assign(${JSON.stringify(url)})`);
+  };
 
   return (
     <Screen alone>
@@ -67,10 +76,11 @@ export default function ArticleScreen() {
           source={{ uri: link }}
           // What the whitelist refuses, the library hands to other apps. So all passes it, and is refused here.
           originWhitelist={["*"]}
-          onShouldStartLoadWithRequest={({ url }) => isWebPage(url)}
+          onShouldStartLoadWithRequest={mayLoad}
+          onOpenWindow={({ nativeEvent }) => openHere(nativeEvent.targetUrl)}
           onNavigationStateChange={setPage}
           onLoadProgress={({ nativeEvent }) => setProgress(nativeEvent.progress)}
-          renderError={() => failure}
+          renderError={() => <PageFailed onRetry={() => browser.current?.reload()} />}
           thirdPartyCookiesEnabled={false}
           allowsBackForwardNavigationGestures
         />
