@@ -1,4 +1,4 @@
-const COLOURS = "page fill line ink muted faint accent soft onAccent up down".split(" ");
+const COLOURS = "page fill line ink muted faint accent accentFill soft onAccent up down".split(" ");
 const STEPS = [0, 0.5, 1, 1.5, 2, 2.5, 3, 4, 5, 6, 7, 8, 10, 11, 12, 14, 16, 20, 24, 28, 32, 40];
 
 // Text is in rem and space in px, so that large text grows without the margins growing too.

@@ -28,10 +28,12 @@ export default function Providers({ children }) {
         <LocaleProvider>
           <ThemeProvider>
             <CrashGuard beforeRetry={forgetFetchedData}>
-              <ClockProvider>{children}</ClockProvider>
-              <AfterLaunch>
-                <Upkeep />
-              </AfterLaunch>
+              <ClockProvider>
+                {children}
+                <AfterLaunch>
+                  <Upkeep />
+                </AfterLaunch>
+              </ClockProvider>
             </CrashGuard>
             <AfterLaunch>
               <Toast />

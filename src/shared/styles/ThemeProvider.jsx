@@ -2,6 +2,7 @@ import { StatusBar } from "expo-status-bar";
 import { vars } from "nativewind";
 import { createContext, use, useDeferredValue, useMemo } from "react";
 import { useColorScheme, View } from "react-native";
+import TapShield from "../components/basics/TapShield";
 import { useSettings } from "../stores/settingsStore";
 import { paletteOf } from "./themes";
 
@@ -15,6 +16,7 @@ export function ThemeSurface({ children }) {
   return (
     <View className="flex-1" style={useTheme().variables}>
       {children}
+      <TapShield />
     </View>
   );
 }
