@@ -40,8 +40,8 @@ announce("The backend, over HTTP");
 nodeTests(["server", "deploy"]);
 
 buildWeb();
-announce("The app in a browser, the phone config and the installed command");
+exportPhones();
+announce("The app in a browser, both phone bundles, the phone config and the installed command");
 nodeTests(["e2e"], "--test-concurrency=2");
 
-exportPhones();
 console.log("\nAll checks passed.");
