@@ -77,17 +77,20 @@ test("a mistake is named by its field, and no value is quoted", () => {
     [{ streakRewards: [{ themeId: "cyberpunk" }] }, /streakRewards\.0\.days: Missing field/],
     [{ streakRewards: [{ themeId: "neonlime", days: 7 }] }, /0\.themeId: Expected .*"neonLime"/],
     [{ quoteSource: { ...TICKER, url: "ticker?key=secret" } }, /quoteSource\.url: .*http/],
-    [{ quoteSource: { ...TICKER, headers: { key: "secret\r\n" } } }, /quoteSource\.headers\.key/],
+    [
+      { quoteSource: { ...TICKER, headers: { key: "secret\r\nX: 1" } } },
+      /quoteSource\.headers\.key/,
+    ],
     [{ quoteSource: { ...TICKER, headers: "secret" } }, /quoteSource\.headers/],
     [{ quoteSource: { ...TICKER, ids: {} } }, /quoteSource\.ids: .*one symbol/],
     [[], /must hold a JSON object/],
     ['{\n"key": "secret",\n}', /not valid JSON at line 3/],
-    ['{\n"key": [\n"secret",\n]\n}', /not valid JSON at line 4/],
+    ['{\n"key": [\n"secret",\n]\n}', /not valid JSON at line 4\. Remove the comma/],
     ['{\r\n\r\n"key": secret\r\n}', /not valid JSON at line 3/],
     ['{\n"key": "secret\n}', /not valid JSON at line 2/],
     ["{\n// secret\n}", /not valid JSON at line 2/],
     ['{\n"key": "secret"\n', /ends before its JSON does/],
-    ["", /ends before its JSON does/],
+    ["", /is empty/],
     [Buffer.from('{\n"secret": "\xcc\xe8\xf0"}', "latin1"), /not UTF-8 at line 2/],
   ];
   for (const [config, message] of cases) {
@@ -104,6 +107,12 @@ test("a file saved by a Windows editor is read", () => {
     const bytes = Buffer.from('\ufeff{\r\n"weatherCredit": {"text": "Погода"}\r\n}', encoding);
     assert.equal(parseConfig(bytes).weatherCredit.text, "Погода");
   }
+});
+
+test("spaces around a pasted value change nothing", () => {
+  const read = (config) => parseConfig(Buffer.from(JSON.stringify(config)));
+  const pasted = { url: ` ${TICKER.url}`, price: "usd\u00a0", ids: { BTC: "bitcoin " } };
+  assert.deepEqual(read({ quoteSource: pasted }), read({ quoteSource: TICKER }));
 });
 
 test("a mistake in the environment stops the start and names the variable", async (t) => {

@@ -1,6 +1,11 @@
 import { decodeBuffer } from "encoding-sniffer";
 import { SetupError } from "../errors.js";
 
+const TRAILING_COMMA = /,\s*[\]}][^\n]*\n$/;
+
+// Pasted values often bring a space along, and no field has a use for one.
+const trimmed = (key, value) => (typeof value === "string" ? value.trim() : value);
+
 /** Whether no further text could make this valid JSON. */
 function isBeyondRepair(start) {
   try {
@@ -16,10 +21,13 @@ function isBeyondRepair(start) {
 function describeMistake(lines) {
   let start = "";
   const index = lines.findIndex((line) => isBeyondRepair((start += `${line}\n`)));
+  if (start.trim() === "") return "is empty. Write {} for the defaults";
   if (index < 0) return "ends before its JSON does. Look for a missing bracket";
   return (
     `is not valid JSON at line ${index + 1}. ` +
-    "Look there and just before for a stray or missing comma, a comment or a wrong quote"
+    (TRAILING_COMMA.test(start)
+      ? "Remove the comma before the closing bracket"
+      : "Look there and just before for a missing comma, a comment or a wrong quote")
   );
 }
 
@@ -32,7 +40,7 @@ export function readJson(bytes) {
     throw new SetupError(`CONFIG_FILE is not UTF-8 at line ${garbled + 1}. Save it as UTF-8.`);
   }
   try {
-    return JSON.parse(text);
+    return JSON.parse(text, trimmed);
   } catch {
     throw new SetupError(`CONFIG_FILE ${describeMistake(lines)}.`);
   }

@@ -21,10 +21,10 @@ const HEADER_LIST = [...Object.entries(API_HEADERS).flat(), "vary", "Accept-Enco
 function encode(body, mayGzip) {
   const json = JSON.stringify(body);
   const isGzipped = mayGzip && json.length >= MIN_COMPRESSED_BYTES;
-  // Copied, since a Buffer may be a view that keeps a much larger one alive.
-  const bytes = new Uint8Array(isGzipped ? gzipSync(json) : Buffer.from(json));
+  // As a string of one byte a character, which Node joins to the headers and sends in one write.
+  const bytes = (isGzipped ? gzipSync(json) : Buffer.from(json)).toString("latin1");
   const encoding = isGzipped ? ["content-encoding", "gzip"] : [];
-  return { bytes, headers: [...HEADER_LIST, ...encoding, "content-length", bytes.length] };
+  return { bytes, headers: [...HEADER_LIST, ...encoding, "content-length", `${bytes.length}`] };
 }
 
 // Phones keep their own cache, so only shared caches are given a lifetime.
@@ -69,7 +69,7 @@ export function createAnswerCache(now) {
     },
     send(answer, response) {
       response.writeHead(200, [...answer.headers, "cache-control", cacheControl(answer, now())]);
-      response.end(answer.bytes);
+      response.end(answer.bytes, "latin1");
     },
     clear() {
       gzipped.clear();
