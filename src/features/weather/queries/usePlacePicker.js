@@ -55,8 +55,8 @@ export function usePlacePicker({ language, onChosen }) {
 
   async function confirm() {
     if (text.trim()) return pickBest();
-    // Whoever has been told why there is no position may go on without one.
-    if (hasPlace() || gps === "denied" || gps === "unavailable") return true;
+    // Location is asked for once: whoever has tried it may go on without a place.
+    if (hasPlace() || gps) return true;
     return new Promise((resolve) => {
       locate({ onAllowed: () => resolve(true) }).then(() => resolve(false));
     });
