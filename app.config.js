@@ -2,6 +2,10 @@ const { version } = require("./package.json");
 
 const IMAGES = "./src/shared/assets/images";
 const APP_ID = process.env.APP_ID ?? "app.dailybriefing";
+// iOS knows a font by its PostScript name and Android by its file's, which here are the same.
+const FONTS = ["Regular", "Medium", "SemiBold", "Bold"].map(
+  (weight) => `pretendard-std/dist/public/static/PretendardStd-${weight}.otf`,
+);
 
 module.exports = {
   name: "Daily Briefing",
@@ -80,6 +84,7 @@ module.exports = {
         android: { usesCleartextTraffic: true },
       },
     ],
+    ["expo-font", { fonts: FONTS }],
     "expo-background-fetch",
     "expo-localization",
   ],

@@ -21,10 +21,10 @@ module.exports = {
     // Each weight is a family of its own, so `font-bold` must not also thicken it.
     fontWeight: {},
     fontFamily: {
-      regular: ["PretendardRegular", "sans-serif"],
-      medium: ["PretendardMedium", "sans-serif"],
-      semibold: ["PretendardSemiBold", "sans-serif"],
-      bold: ["PretendardBold", "sans-serif"],
+      regular: ["PretendardStd-Regular", "sans-serif"],
+      medium: ["PretendardStd-Medium", "sans-serif"],
+      semibold: ["PretendardStd-SemiBold", "sans-serif"],
+      bold: ["PretendardStd-Bold", "sans-serif"],
     },
     fontSize: {
       figure: type(56, 64),

@@ -44,7 +44,7 @@ test("articles may be http://, while iOS holds the app's own requests to https",
   assert.equal(android.manifest.manifest.application[0].$["android:usesCleartextTraffic"], "true");
 });
 
-test("the iOS project starts from a scene, and writing it leaves package.json alone", (t) => {
+test("the iOS project has a scene and the fonts, and writing it leaves package.json alone", (t) => {
   const cwd = mkdtempSync(join(tmpdir(), "native-project-"));
   t.after(() => rmSync(cwd, { recursive: true }));
   for (const path of ["package.json", "app.config.js", "plugins", "src/shared/assets"]) {
@@ -56,6 +56,7 @@ test("the iOS project starts from a scene, and writing it leaves package.json al
   assert.ok(generateNativeProject("ios", { cwd, stdio: "ignore" }));
   assert.match(read("ios/DailyBriefing/Info.plist"), /EXExpoAppSceneDelegate/);
   assert.match(read("ios/DailyBriefing/AppDelegate.swift"), /ExpoReactNativeFactoryProvider/);
+  assert.match(read("ios/DailyBriefing/Info.plist"), /PretendardStd-SemiBold\.otf/);
   assert.equal(read("package.json"), readFileSync("package.json", "utf8"));
 });
 

@@ -1,13 +1,9 @@
 import { readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
+import { APP_INPUTS } from "./appInputs.mjs";
 import { digestOf, filesUnder, unlessUnchanged } from "./files.mjs";
 import { announce, ROOT, run } from "./run.mjs";
 import { addFont } from "./webFont.mjs";
-
-const INPUTS = [
-  ...["src", "contract", "public", "index.js", "package-lock.json", "scripts/lib"],
-  ...["app", "babel", "metro", "tailwind"].map((tool) => `${tool}.config.js`),
-];
 
 /** Puts the styles in the page itself: the script cannot start while a stylesheet is on its way. */
 function fillPage(output) {
@@ -34,7 +30,7 @@ function fillServiceWorker(output) {
 }
 
 export const buildWeb = (output = "dist") =>
-  unlessUnchanged(`${output}/.built`, INPUTS, () => {
+  unlessUnchanged(`${output}/.built`, APP_INPUTS, () => {
     announce("Building the web app (about a minute the first time)");
     run("npx", ["expo", "export", "--platform", "web", "--output-dir", output]);
     fillPage(output);

@@ -11,7 +11,7 @@ const isPreloaded = ({ range }) => /^U\+0[04]00-/.test(range);
 function partsOf(weight) {
   const css = readFileSync(join(PACKAGE, `PretendardStd-${weight}.css`), "utf8");
   return [...css.matchAll(/unicode-range: (.+);/g)].map(([, range], index) => ({
-    family: `Pretendard${weight}`,
+    family: `PretendardStd-${weight}`,
     file: `PretendardStd-${weight}.subset.${index}.woff2`,
     range,
   }));

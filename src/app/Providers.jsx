@@ -1,12 +1,12 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
-import AfterLaunch from "../shared/components/layout/AfterLaunch";
 import CrashGuard from "../shared/components/layout/CrashGuard";
 import Toast from "../shared/components/layout/Toast";
 import LocaleProvider from "../shared/i18n/LocaleProvider";
 import { removeCached } from "../shared/storage/cacheStorage";
 import { queryClient } from "../shared/queries/queryClient";
 import { ClockProvider } from "../shared/stores/clockStore";
+import { useIsLaunched } from "../shared/stores/launchStore";
 import ThemeProvider from "../shared/styles/ThemeProvider";
 import Upkeep from "./Upkeep";
 
@@ -21,6 +21,8 @@ async function forgetFetchedData() {
   await removeCached();
 }
 
+const UpkeepOnceLaunched = () => useIsLaunched() && <Upkeep />;
+
 export default function Providers({ children }) {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics ?? NO_INSETS}>
@@ -30,14 +32,10 @@ export default function Providers({ children }) {
             <CrashGuard beforeRetry={forgetFetchedData}>
               <ClockProvider>
                 {children}
-                <AfterLaunch>
-                  <Upkeep />
-                </AfterLaunch>
+                <UpkeepOnceLaunched />
               </ClockProvider>
             </CrashGuard>
-            <AfterLaunch>
-              <Toast />
-            </AfterLaunch>
+            <Toast />
           </ThemeProvider>
         </LocaleProvider>
       </QueryClientProvider>

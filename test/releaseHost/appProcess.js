@@ -65,7 +65,11 @@ export class AppProcess {
   /** Starts the app's screens, as a tap on its icon does. */
   open(bundle) {
     bundle.runInContext(this.global);
-    this.global.RN$AppRegistry.runApplication("main", { rootTag: 1, initialProps: {}, fabric: true });
+    this.global.RN$AppRegistry.runApplication("main", {
+      rootTag: 1,
+      initialProps: {},
+      fabric: true,
+    });
   }
 
   /** Starts the registered background task, and no screen. */

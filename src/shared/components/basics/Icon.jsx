@@ -1,13 +1,12 @@
 import { memo } from "react";
 import Svg, { Path } from "react-native-svg";
 import { useTheme } from "../../styles/ThemeProvider";
-import AfterLaunch from "../layout/AfterLaunch";
 import { ICON_PATHS } from "./iconPaths";
 
 const STROKE = { strokeWidth: 1.8, strokeLinecap: "round", strokeLinejoin: "round" };
 
 /** `name` is one of the shared icons; a feature gives its own as `paths`, in the same form. */
-function Drawing({ name, paths = ICON_PATHS[name], size, tone = "ink", colour, filled = false }) {
+function Icon({ name, paths = ICON_PATHS[name], size = 24, tone = "ink", colour, filled = false }) {
   const { palette } = useTheme();
   const ink = colour ?? palette[tone];
   const [shape, detail] = [paths].flat();
@@ -18,11 +17,5 @@ function Drawing({ name, paths = ICON_PATHS[name], size, tone = "ink", colour, f
     </Svg>
   );
 }
-
-const Icon = ({ size = 24, ...rest }) => (
-  <AfterLaunch width={size} height={size}>
-    <Drawing size={size} {...rest} />
-  </AfterLaunch>
-);
 
 export default memo(Icon);
