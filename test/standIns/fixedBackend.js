@@ -36,10 +36,11 @@ const SUCCESS = {
       }),
   feed: (url) =>
     v.parse(feedAnswer, {
+      url,
       title: "Fixed Gazette",
       items: [1, 2, 3].map((age) => ({
         title: `Story ${age}`,
-        link: `${url}#${age}`,
+        link: `${url}${url.includes("?") ? "&" : "?"}story=${age}`,
         publishedAt: new Date(Date.now() - age * HOUR).toISOString(),
       })),
     }),
@@ -75,7 +76,7 @@ const route =
     const { delayMs, fail, answer = SUCCESS[name] } = behaviours[name] ?? behaviours.all ?? {};
     if (delayMs)
       await new Promise((done) => setTimeout(done, Math.min(delayMs, REQUEST_TIMEOUT_MS)));
-    if (delayMs >= REQUEST_TIMEOUT_MS) throw new Error("Timed out");
+    if (delayMs >= REQUEST_TIMEOUT_MS) throw Object.assign(new Error("Timed out"), { code: "ECONNABORTED" });
     if (fail) throw FAILURES[fail](name);
     return answer(...values);
   };

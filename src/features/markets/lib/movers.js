@@ -1,8 +1,8 @@
-/** Each asset with its `quote`, or null where there is none. */
+/** Each asset with its `quote`, or null where there is none. A withdrawn one shows no saved price. */
 export const withQuotes = (assets, quotes) =>
   assets.map((asset) => ({
     ...asset,
-    quote: quotes.find((quote) => quote.symbol === asset.symbol) ?? null,
+    quote: (!asset.isWithdrawn && quotes.find((quote) => quote.symbol === asset.symbol)) || null,
   }));
 
 /** The three largest moves, up or down. An unknown change is no move. */

@@ -34,7 +34,7 @@ function AssetRow({ asset }) {
           <Change percent={asset.quote.change24hPct} />
         </View>
       ) : (
-        <Copy variant="small" tone="muted">
+        !asset.isWithdrawn && <Copy variant="small" tone="muted">
           {t("markets.noPrice")}
         </Copy>
       )}

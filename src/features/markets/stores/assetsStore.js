@@ -1,4 +1,5 @@
 import * as v from "valibot";
+import { DEFAULT_CONFIG } from "../../../../contract/defaultConfig";
 import { MAX_TRACKED_ASSETS } from "../../../../contract/limits";
 import { asset } from "../../../../contract/records/config";
 import { createRecordStore } from "../../../shared/storage/createRecordStore";
@@ -17,7 +18,16 @@ export const useAssets = createRecordStore("assets", {
   assets: [v.nullable(v.pipe(salvagedList(asset), v.transform(numbered))), null],
 });
 
-export const trackedAssets = (assets, { assetCatalogue }) =>
-  assets ?? numbered(assetCatalogue.slice(0, TRACKED_AT_FIRST));
+/** The reader's list under the operator's present names. One that has left the catalogue `isWithdrawn`. */
+export function trackedAssets(assets, config) {
+  const { assetCatalogue } = config;
+  if (!assets) return numbered(assetCatalogue.slice(0, TRACKED_AT_FIRST));
+  // The bundled catalogue says nothing of what the operator offers.
+  if (config === DEFAULT_CONFIG) return assets;
+  return assets.map((asset) => {
+    const listed = assetCatalogue.find(({ symbol }) => symbol === asset.symbol);
+    return listed ? { ...asset, name: listed.name } : { ...asset, isWithdrawn: true };
+  });
+}
 
 export const saveAssets = (assets) => useAssets.setState({ assets: numbered(assets) });

@@ -1,41 +1,52 @@
-import { useState } from "react";
 import { View } from "react-native";
-import { MAX_CUSTOM_FEEDS, MAX_URL_LENGTH } from "../../../../contract/limits";
+import { create } from "zustand";
 import Button from "../../../shared/components/controls/Button";
 import Card from "../../../shared/components/basics/Card";
 import Copy from "../../../shared/components/basics/Copy";
 import Field from "../../../shared/components/controls/Field";
+import { useAnnouncement } from "../../../shared/hooks/useAnnouncement";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import { MAX_FEED_NAME } from "../lib/customFeedRules";
+import { describeProblem } from "../lib/feedProblems";
 import { useFeedCheck } from "../queries/useFeedCheck";
-import { saveFeed } from "../stores/feedsStore";
+import { addFeed } from "../stores/feedsStore";
+
+// Outlives the screen, so that going back loses nothing that was typed.
+const useDraft = create(() => ({ address: "", name: "" }));
+
+function Found({ title }) {
+  const { t } = useLocale();
+  useAnnouncement(`${t("feeds.found")}: ${title}`);
+  return (
+    <Card role="status">
+      <Copy variant="small" tone="muted">
+        {t("feeds.found")}
+      </Copy>
+      <Copy variant="heading">{title}</Copy>
+    </Card>
+  );
+}
 
 export default function AddFeedForm() {
-  const { t, number } = useLocale();
-  const [address, setAddress] = useState("");
-  const [name, setName] = useState("");
+  const locale = useLocale();
+  const { t } = locale;
+  const { address, name } = useDraft();
   const check = useFeedCheck();
-  const { url, title, fetchedAt, problem } = check.data ?? {};
+  const verdict = check.data ?? {};
+  const { feed } = verdict;
 
   const changeAddress = (text) => {
-    setAddress(text);
+    useDraft.setState({ address: text });
     check.reset();
   };
   const save = () => {
-    saveFeed({
-      id: Date.now().toString(36),
-      url,
-      title: name.trim() || title,
-      active: true,
-      addedAt: new Date().toISOString(),
-      lastFetchedAt: fetchedAt,
-      lastError: null,
-    });
-    changeAddress("");
-    setName("");
+    const obstacle = addFeed({ ...feed, title: name.trim() || feed.title });
+    // An Undo has changed the list since the check, which will now say what is in the way.
+    if (obstacle) return check.mutate(address);
+    check.reset();
+    useDraft.setState(useDraft.getInitialState());
   };
-  const submit = url ? save : () => check.mutate(address);
-  const limits = { feeds: MAX_CUSTOM_FEEDS, length: number(MAX_URL_LENGTH) };
+  const submit = feed ? save : () => check.isPending || check.mutate(address);
 
   return (
     <View className="gap-3">
@@ -44,7 +55,7 @@ export default function AddFeedForm() {
         value={address}
         onChangeText={changeAddress}
         onSubmitEditing={submit}
-        error={problem && t(`feeds.problem.${problem}`, limits)}
+        error={verdict.problem && describeProblem(verdict, locale)}
         placeholder="https://"
         inputMode="url"
         autoCapitalize="none"
@@ -53,20 +64,13 @@ export default function AddFeedForm() {
       <Field
         label={t("feeds.optionalName")}
         value={name}
-        onChangeText={setName}
+        onChangeText={(text) => useDraft.setState({ name: text })}
         onSubmitEditing={submit}
         maxLength={MAX_FEED_NAME}
       />
-      {url && (
-        <Card role="status">
-          <Copy variant="small" tone="muted">
-            {t("feeds.found")}
-          </Copy>
-          <Copy variant="heading">{title}</Copy>
-        </Card>
-      )}
+      {feed && <Found title={feed.title} />}
       <Button
-        label={t(url ? "common.save" : check.isPending ? "feeds.checking" : "feeds.add")}
+        label={t(feed ? "common.save" : check.isPending ? "feeds.checking" : "feeds.add")}
         disabled={check.isPending}
         onPress={submit}
       />

@@ -3,6 +3,7 @@ import { memo, useState } from "react";
 import { Image, View } from "react-native";
 import Touch from "../../../shared/components/basics/Touch";
 import { openArticle } from "../lib/openArticle";
+import { thumbnailUrl } from "../queries/newsCalls";
 import ArticleText from "./ArticleText";
 
 const THUMBNAIL = { width: 72, height: 72, borderRadius: 12 };
@@ -15,7 +16,6 @@ function Thumbnail({ uri }) {
       <Image
         source={{ uri }}
         style={THUMBNAIL}
-        resizeMethod="resize"
         onError={() => setBroken(true)}
       />
     </View>
@@ -32,7 +32,7 @@ function ArticleRow({ article }) {
       className="flex-row items-center gap-3 py-2.5"
     >
       <ArticleText article={article} className="flex-1" />
-      {article.imageUrl && <Thumbnail uri={article.imageUrl} />}
+      {article.imageUrl && <Thumbnail uri={thumbnailUrl(article.imageUrl)} />}
     </Touch>
   );
 }

@@ -7,9 +7,10 @@ import Icon from "../../../shared/components/basics/Icon";
 import IconButton from "../../../shared/components/controls/IconButton";
 import SwitchRow from "../../../shared/components/controls/SwitchRow";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
-import { showToast } from "../../../shared/stores/toastStore";
 import { MAX_FEED_NAME } from "../lib/customFeedRules";
-import { deleteFeed, saveFeed, updateFeed } from "../stores/feedsStore";
+import { deleteWithUndo } from "../lib/deleteWithUndo";
+import { describeProblem } from "../lib/feedProblems";
+import { updateFeed } from "../stores/feedsStore";
 
 const BehindSwipe = () => (
   <View aria-hidden className="w-28 items-center justify-center bg-down">
@@ -19,14 +20,16 @@ const BehindSwipe = () => (
 
 function Rename({ feed, onDone }) {
   const { t } = useLocale();
+  const [oldTitle] = useState(feed.title);
   return (
     <View className="flex-row items-end gap-1 py-2">
       <View className="flex-1">
         <Field
           label={t("feeds.name")}
-          defaultValue={feed.title}
+          defaultValue={oldTitle}
+          placeholder={oldTitle}
           // Saved as it is typed, so leaving the screen loses nothing.
-          onChangeText={(text) => text.trim() && updateFeed(feed.url, { title: text.trim() })}
+          onChangeText={(text) => updateFeed(feed.url, { title: text.trim() || oldTitle })}
           onSubmitEditing={onDone}
           maxLength={MAX_FEED_NAME}
           autoFocus
@@ -38,14 +41,12 @@ function Rename({ feed, onDone }) {
 }
 
 export default function FeedRow({ feed }) {
-  const { t } = useLocale();
+  const locale = useLocale();
+  const { t } = locale;
   const [isRenaming, setRenaming] = useState(false);
   // On web the end of a swipe also clicks what lies under the pointer.
   const isSwiping = useRef(false);
-  const remove = () => {
-    deleteFeed(feed.url);
-    showToast({ key: "feeds.deleted", action: { key: "common.undo", run: () => saveFeed(feed) } });
-  };
+  const remove = () => deleteWithUndo(feed);
   const values = { name: feed.title };
 
   if (isRenaming) return <Rename feed={feed} onDone={() => setRenaming(false)} />;
@@ -70,7 +71,7 @@ export default function FeedRow({ feed }) {
             </Copy>
             {feed.lastError && (
               <Copy variant="small" tone="down">
-                {t(`feeds.problem.${feed.lastError}`)}
+                {describeProblem({ problem: feed.lastError, cause: feed.lastCause }, locale)}
               </Copy>
             )}
           </View>

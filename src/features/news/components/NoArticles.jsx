@@ -5,11 +5,13 @@ import { useLocale } from "../../../shared/i18n/LocaleProvider";
 export default function NoArticles({ status }) {
   const { t } = useLocale();
   if (!status.isEmptyAnswer || status.isClockWrong) {
-    return <Awaiting status={status} failure={t("news.failed")} />;
+    const failure = t(status.isUnreachable ? "news.offline" : "news.failed");
+    return <Awaiting status={status} failure={failure} />;
   }
+  const count = status.failedFeeds;
   return (
     <Notice
-      message={t("news.quiet")}
+      message={count ? `${t("news.failedFeeds", { count })}. ${t("news.restQuiet")}` : t("news.quiet")}
       action={t("common.refresh")}
       onPress={() => status.refresh()}
     />

@@ -1,20 +1,23 @@
 import { cleanFeedUrl } from "../../../../contract/feedUrl";
 import { MAX_CUSTOM_FEEDS } from "../../../../contract/limits";
+import { linkKey } from "../../../../contract/linkKey";
 
 export const MAX_FEED_NAME = 80;
 
-// An address typed without its scheme may be either, so the scheme tells no two feeds apart.
-const withoutScheme = (url) => url.replace(/^https?:/, "");
+/** The address that the reader gave and the one it led to, each without a closing slash. */
+const addressesOf = ({ url, finalUrl }) =>
+  [url, finalUrl ?? url].map((address) => linkKey(address).replace(/^([^?]*?)\/+(?=\?|$)/, "$1"));
+
+/** Why `feed` cannot join `feeds`: "tooMany" or "duplicate". Else null. */
+export function obstacleTo(feed, feeds) {
+  const taken = feeds.flatMap(addressesOf);
+  if (addressesOf(feed).some((address) => taken.includes(address))) return "duplicate";
+  return feeds.length >= MAX_CUSTOM_FEEDS ? "tooMany" : null;
+}
 
 /** `{url}` for an address that may be added, else `{problem}`. */
 export function checkNewFeed(typed, feeds) {
-  if (feeds.length >= MAX_CUSTOM_FEEDS) return { problem: "tooMany" };
   const cleaned = cleanFeedUrl(typed);
-  const isDuplicate = (feed) => withoutScheme(feed.url) === withoutScheme(cleaned.url);
-  return cleaned.url && feeds.some(isDuplicate) ? { problem: "duplicate" } : cleaned;
-}
-
-export function fetchProblem(error) {
-  const status = error.response?.status;
-  return status >= 400 && status < 500 && status !== 429 ? "notFeed" : "noResponse";
+  const problem = cleaned.problem ?? obstacleTo(cleaned, feeds);
+  return problem ? { problem } : cleaned;
 }

@@ -1,15 +1,15 @@
-import { CryptoDigestAlgorithm, digestStringAsync } from "expo-crypto";
 import * as v from "valibot";
 import { FRESH_MS } from "../../../../contract/freshness";
 import { feedAnswer } from "../../../../contract/records/feed";
 import { instant } from "../../../../contract/records/fields";
 import { removeCached } from "../../../shared/storage/cacheStorage";
+import { isUnreachable } from "../../../shared/queries/dataStatus";
 import { queryClient } from "../../../shared/queries/queryClient";
 import { savedQuery } from "../../../shared/queries/savedQuery";
-import { dateItems } from "../lib/articles";
-import { fetchProblem } from "../lib/customFeedRules";
+import { fetchProblem } from "../lib/feedProblems";
 import { updateFeed } from "../stores/feedsStore";
 import { fetchFeed } from "./newsCalls";
+import { toStories } from "./toStories";
 
 const ALL_FEEDS = ["feed"];
 
@@ -25,30 +25,30 @@ const savedFeed = v.object({
   fetchedAt: instant,
 });
 
-// A browser offers no digest on a plain-http page, where the link serves as its own id.
-const idOf = (link) =>
-  digestStringAsync(CryptoDigestAlgorithm.SHA256, link).then(
-    (hash) => hash.slice(0, 16),
-    () => link,
-  );
+function noteFailure(url, error) {
+  // A request that never reached the backend says nothing about the feed.
+  if (isUnreachable(error)) return;
+  const { problem, cause } = fetchProblem(error);
+  updateFeed(url, { lastError: problem, lastCause: cause });
+}
 
 async function loadFeed({ queryKey }) {
   const [, url] = queryKey;
   const answer = await fetchFeed(url).catch((error) => {
-    updateFeed(url, { lastError: fetchProblem(error) });
+    noteFailure(url, error);
     throw error;
   });
   const now = Date.now();
   const fetchedAt = answer.fetchedAt ?? new Date(now).toISOString();
-  updateFeed(url, { lastFetchedAt: fetchedAt, lastError: answer.stale ? "noResponse" : null });
+  updateFeed(url, {
+    finalUrl: answer.url,
+    lastFetchedAt: fetchedAt,
+    lastError: answer.stale ? "noResponse" : null,
+    lastCause: null,
+  });
 
-  const known = queryClient.getQueryData(queryKey)?.items ?? [];
-  const items = await Promise.all(
-    dateItems(answer.items, known, now).map(async (item) => ({
-      ...item,
-      id: await idOf(item.link),
-    })),
-  );
+  const cached = queryClient.getQueryData(queryKey)?.items ?? [];
+  const items = await toStories({ url, items: answer.items, cached, now });
   return { ...answer, items, fetchedAt };
 }
 

@@ -1,19 +1,25 @@
 import { useMutation } from "@tanstack/react-query";
-import { queryClient } from "../../../shared/queries/queryClient";
-import { checkNewFeed, fetchProblem } from "../lib/customFeedRules";
-import { useFeeds } from "../stores/feedsStore";
-import { feedQuery } from "./feedQuery";
+import { checkNewFeed, obstacleTo } from "../lib/customFeedRules";
+import { fetchProblem } from "../lib/feedProblems";
+import { allFeeds } from "../stores/feedsStore";
+import { fetchFeedAnew } from "./newsCalls";
 
-async function checkFeed(typed) {
-  const { url, problem } = checkNewFeed(typed, useFeeds.getState().feeds);
-  if (problem) return { problem };
-  try {
-    const { title, fetchedAt } = await queryClient.fetchQuery(feedQuery({ url }));
-    return { url, title: title || new URL(url).hostname, fetchedAt };
-  } catch (error) {
-    return { problem: fetchProblem(error) };
-  }
+function judgeAnswer(url, answer) {
+  const feed = {
+    url,
+    finalUrl: answer.url,
+    title: answer.title || new URL(url).hostname,
+    lastFetchedAt: answer.fetchedAt,
+  };
+  const problem = answer.stale ? "noResponse" : obstacleTo(feed, allFeeds());
+  return problem ? { problem } : { feed };
 }
 
-/** Its `data` is `{url, title, fetchedAt}` for a feed that can be saved, else `{problem}`. */
+async function checkFeed(typed) {
+  const { url, problem } = checkNewFeed(typed, allFeeds());
+  if (problem) return { problem };
+  return fetchFeedAnew(url).then((answer) => judgeAnswer(url, answer), fetchProblem);
+}
+
+/** Its `data` is `{feed}` for one that can be saved, else `{problem, cause}`. */
 export const useFeedCheck = () => useMutation({ mutationFn: checkFeed, networkMode: "always" });

@@ -18,17 +18,21 @@ export function newsStatus({ results, configResult }, articles) {
   });
   // Nothing to list is an answer too, once every feed has had its say and one of them answered.
   const hasAnswer = results.length === 0 || results.some((result) => result.isSuccess);
-  return { ...status, isEmptyAnswer: hasAnswer && !status.isLoading };
+  return {
+    ...status,
+    isEmptyAnswer: hasAnswer && !status.isLoading,
+    failedFeeds: results.filter((result) => result.isError || result.data?.stale).length,
+  };
 }
 
-/** The feeds of one category, or the reader's own for "custom". */
-export function useNews(category, { active }) {
+/** The feeds of one category, or the reader's own for "custom": all, or only `feedId`. */
+export function useNews(category, { feedId, active }) {
   const configResult = useConfigQuery();
   const { language } = useLocale();
   const isOwn = category === "custom";
   const ownFeeds = useFeeds((state) => (isOwn ? state.feeds : null));
   const subscriptions = isOwn
-    ? ownSubscriptions(ownFeeds)
+    ? ownSubscriptions(ownFeeds.filter(({ id }) => !feedId || id === feedId))
     : categorySubscriptions(configResult.config, [category], language);
 
   // The bundled lists are only for when the operator's cannot be had.
@@ -36,5 +40,6 @@ export function useNews(category, { active }) {
     active: active && (isOwn || configResult.isSettled),
   });
   const answers = results.map((result) => result.data);
-  return { feeds: useStable(answeredFeeds(subscriptions, answers)), results, configResult };
+  const feeds = useStable(answeredFeeds(subscriptions, answers));
+  return { subscriptions, feeds, results, configResult };
 }

@@ -1,7 +1,5 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
-import { memo, useDeferredValue, useMemo, useState } from "react";
-import { FlatList, ScrollView, View } from "react-native";
-import Chips from "../../../shared/components/controls/Chips";
+import { useMemo, useState } from "react";
 import DataMark from "../../../shared/components/dataState/DataMark";
 import Header from "../../../shared/components/layout/Header";
 import IconButton from "../../../shared/components/controls/IconButton";
@@ -10,44 +8,57 @@ import TroubleBar from "../../../shared/components/dataState/TroubleBar";
 import Screen from "../../../shared/components/layout/Screen";
 import { useRefresh } from "../../../shared/hooks/useRefresh";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
-import { useConfigQuery } from "../../../shared/queries/configQuery";
 import { useNow } from "../../../shared/stores/clockStore";
-import ArticleRow from "../components/ArticleRow";
+import { showToast } from "../../../shared/stores/toastStore";
+import ArticleList from "../components/ArticleList";
+import ChipLine from "../components/ChipLine";
+import FailingFeeds from "../components/FailingFeeds";
 import NoArticles from "../components/NoArticles";
-import { mergeArticles } from "../lib/articles";
+import { mergeArticles, shareArticles } from "../lib/articles";
+import { isOffline } from "../lib/feedProblems";
 import { newsStatus, useNews } from "../queries/useNews";
 import { useCategories } from "../stores/categoriesStore";
+import { useFeeds } from "../stores/feedsStore";
 
-const LIST_PADDING = { paddingHorizontal: 20, paddingBottom: 24 };
+/** `[chosen, choose]` among `options`: the first until one is picked, and when that one is gone. */
+function useChoice(options) {
+  const [picked, pick] = useState(null);
+  return [(options.find(({ value }) => value === picked) ?? options[0]).value, pick];
+}
 
-const News = memo(function News({ AdSlot, chips, category, news, pick }) {
+/** The offline bar may be there already, so a refresh that finds no network answers by itself. */
+async function refreshAloud(status) {
+  const results = await status.refresh();
+  if (results.every(({ error }) => error && isOffline(error))) {
+    showToast({ key: "feeds.problem.offline" });
+  }
+}
+
+export default function NewsScreen({ AdSlot }) {
   const { t } = useLocale();
   const now = useNow();
   const navigation = useNavigation();
-  const { adEveryN } = useConfigQuery().config;
-  const articles = useMemo(() => mergeArticles(news.feeds, now), [news.feeds, now]);
-  const status = newsStatus(news, articles);
-  const refresh = useRefresh([status]);
   const manageFeeds = () => navigation.navigate("Feeds");
 
-  const renderArticle = ({ item, index }) => (
-    <>
-      <ArticleRow article={item} />
-      {(index + 1) % adEveryN === 0 ? (
-        <View className="py-2">
-          <AdSlot />
-        </View>
-      ) : (
-        <View className="h-[1px] bg-line" />
-      )}
-    </>
+  const categories = [...useCategories((record) => record.favouriteCategories), "custom"].map(
+    (value) => ({ value, label: t(`news.category.${value}`) }),
   );
-  const whenEmpty =
-    category === "custom" && news.results.length === 0 ? (
-      <Notice message={t("news.noFeeds")} action={t("feeds.manage")} onPress={manageFeeds} />
-    ) : (
-      <NoArticles status={status} />
-    );
+  const [category, chooseCategory] = useChoice(categories);
+  const isOwn = category === "custom";
+  const activeFeeds = useFeeds().feeds.filter((feed) => feed.active);
+  const sources = [
+    { value: null, label: t("news.allFeeds") },
+    ...activeFeeds.map(({ id, title }) => ({ value: id, label: title })),
+  ];
+  const [feedId, chooseFeed] = useChoice(sources);
+
+  const news = useNews(category, { feedId, active: useIsFocused() });
+  const articles = useMemo(
+    () => (isOwn ? shareArticles : mergeArticles)(news.feeds, now),
+    [isOwn, news.feeds, now],
+  );
+  const status = newsStatus(news, articles);
+  const refresh = useRefresh([{ refresh: () => refreshAloud(status) }]);
 
   return (
     <Screen>
@@ -56,42 +67,29 @@ const News = memo(function News({ AdSlot, chips, category, news, pick }) {
         <IconButton icon="plus" label={t("feeds.manage")} onPress={manageFeeds} />
       </Header>
       <TroubleBar statuses={[status]} />
-      <View className="py-2">
-        <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-          <View className="px-margin">
-            <Chips
-              label={t("news.categories")}
-              options={chips.map((value) => ({ value, label: t(`news.category.${value}`) }))}
-              chosen={category}
-              onPress={pick}
-              layout="line"
-            />
-          </View>
-        </ScrollView>
-      </View>
-      <FlatList
-        key={category}
-        testID="news-list"
-        data={articles}
-        keyExtractor={(article) => article.id}
-        renderItem={renderArticle}
-        initialNumToRender={7}
-        maxToRenderPerBatch={4}
-        windowSize={7}
-        contentContainerStyle={LIST_PADDING}
+      <ChipLine label={t("news.categories")} options={categories} chosen={category} onPress={chooseCategory} />
+      {isOwn && activeFeeds.length > 1 && (
+        <ChipLine label={t("news.category.custom")} options={sources} chosen={feedId} onPress={chooseFeed} layout="names" />
+      )}
+      <ArticleList
+        key={`${category} ${feedId}`}
+        articles={articles}
+        AdSlot={AdSlot}
         refreshControl={refresh.control}
-        ListHeaderComponent={<DataMark status={status} />}
-        ListEmptyComponent={whenEmpty}
+        ListHeaderComponent={
+          <>
+            <DataMark status={status} />
+            <FailingFeeds subscriptions={news.subscriptions} onPress={manageFeeds} />
+          </>
+        }
+        ListEmptyComponent={
+          isOwn && activeFeeds.length === 0 ? (
+            <Notice message={t("news.noFeeds")} action={t("feeds.manage")} onPress={manageFeeds} />
+          ) : (
+            <NoArticles status={status} />
+          )
+        }
       />
     </Screen>
   );
-});
-
-export default function NewsScreen({ AdSlot }) {
-  const chips = [...useCategories((record) => record.favouriteCategories), "custom"];
-  const [picked, pick] = useState(null);
-  const category = chips.includes(picked) ? picked : chips[0];
-  const news = useNews(category, { active: useIsFocused() });
-  // Deferred, so that an answer that arrives never blocks a tap or a scroll.
-  return <News {...useDeferredValue({ chips, category, news })} AdSlot={AdSlot} pick={pick} />;
 }

@@ -37,14 +37,19 @@ function WidgetSwitches() {
   );
 }
 
-/** The Briefing's flame leads straight to the streak, which is the last section. */
-function useScrollToStreak() {
-  const { params } = useRoute();
+/** Other screens lead to a `section`: "widgets", which is the first, or "streak", the last. */
+function useScrollToSection() {
+  const navigation = useNavigation();
+  const section = useRoute().params?.section;
   const page = useRef(null);
   const [isLaidOut, setLaidOut] = useState(false);
   useEffect(() => {
-    if (isLaidOut && params?.section === "streak") page.current.scrollToEnd({ animated: false });
-  }, [isLaidOut, params]);
+    if (!isLaidOut || !section) return;
+    if (section === "streak") page.current.scrollToEnd({ animated: false });
+    else page.current.scrollTo({ y: 0, animated: false });
+    // Used up, so that it steers no later visit.
+    navigation.setParams({ section: undefined });
+  }, [isLaidOut, section, navigation]);
   return { ref: page, onContentSizeChange: () => setLaidOut(true) };
 }
 
@@ -54,7 +59,7 @@ export default function SettingsScreen() {
   return (
     <Screen>
       <Header above={t("settings.above")} title={t("tabs.settings")} />
-      <ScrollBody {...useScrollToStreak()}>
+      <ScrollBody {...useScrollToSection()}>
         <Section title={t("settings.widgets")}>
           <WidgetSwitches />
         </Section>

@@ -20,7 +20,8 @@ export function WelcomeStep() {
   );
 }
 
-export function PlaceStep() {
+/** `ref.current.confirm()` resolves to whether the step may be left. */
+export function PlaceStep({ ref }) {
   // Also fetches the weather, so that the first briefing opens with it.
   const { placeName } = useWeather();
   return (
@@ -33,7 +34,7 @@ export function PlaceStep() {
           </Copy>
         </View>
       )}
-      <PlacePicker locateTestID="setup-use-location" onChosen={Keyboard.dismiss} />
+      <PlacePicker ref={ref} locateTestID="setup-use-location" onChosen={Keyboard.dismiss} />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { BackHandler, Platform, View } from "react-native";
 import Button from "../../../shared/components/controls/Button";
 import Copy from "../../../shared/components/basics/Copy";
@@ -7,7 +7,8 @@ import Screen from "../../../shared/components/layout/Screen";
 import ScrollBody from "../../../shared/components/layout/ScrollBody";
 import Sentence from "../../../shared/components/basics/Sentence";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
-import { changeSettings } from "../../../shared/stores/settingsStore";
+import { changeSettings, useSettings } from "../../../shared/stores/settingsStore";
+import { adoptUsualUnits } from "../../../shared/stores/unitsStore";
 import { useTheme } from "../../../shared/styles/ThemeProvider";
 import { askForNotifications } from "../../notifications/lib/device/permission";
 import Figure from "../../outfit/components/figure/Figure";
@@ -22,6 +23,7 @@ const STEPS = [
 ];
 
 function finish() {
+  adoptUsualUnits(useSettings.getState().language);
   changeSettings({ onboarded: true });
   askForNotifications();
 }
@@ -38,10 +40,25 @@ function Dots({ index }) {
       {STEPS.map(({ name }, each) => (
         <View
           key={name}
-          className={`h-2 rounded-full ${each === index ? "w-5 bg-accent" : "w-2 bg-line"}`}
+          className={`h-2 rounded-full ${each === index ? "w-5 bg-accentFill" : "w-2 bg-line"}`}
         />
       ))}
     </View>
+  );
+}
+
+/** The note stands where Next stood, so that no hurried tap ends the setup unseen. */
+function Finish() {
+  const { t } = useLocale();
+  return (
+    <>
+      <Button testID="setup-finish" label={t("setup.finish")} onPress={finish} />
+      <View className="min-h-14 justify-center">
+        <Copy variant="small" tone="muted" className="text-center">
+          {t("setup.later")}
+        </Copy>
+      </View>
+    </>
   );
 }
 
@@ -51,6 +68,13 @@ export default function SetupScreen() {
   const { palette } = useTheme();
   const [index, setIndex] = useState(0);
   const { name, Body, outfit } = STEPS[index];
+  const body = useRef(null);
+
+  const next = async () => {
+    if (body.current && !(await body.current.confirm())) return;
+    // While the step made up its mind, the reader may have gone back or pressed again.
+    setIndex((current) => (current === index ? index + 1 : current));
+  };
 
   useEffect(() => {
     if (Platform.OS !== "android" || index === 0) return;
@@ -88,13 +112,13 @@ export default function SetupScreen() {
           </Sentence>
           <Copy tone="muted">{t(`setup.${name}.text`)}</Copy>
         </View>
-        <Body />
+        <Body ref={body} />
       </ScrollBody>
       <View className="px-margin pb-4 pt-2">
         {index < STEPS.length - 1 ? (
-          <Button testID="setup-next" label={t("setup.next")} onPress={() => setIndex(index + 1)} />
+          <Button testID="setup-next" label={t("setup.next")} onPress={next} />
         ) : (
-          <Button testID="setup-finish" label={t("setup.finish")} onPress={finish} />
+          <Finish />
         )}
       </View>
     </Screen>

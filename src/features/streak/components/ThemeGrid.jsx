@@ -41,7 +41,7 @@ function Swatch({ themeId, reward, isLocked }) {
       className="w-1/4 min-w-scaled-80 items-center gap-1 px-0.5 py-2"
     >
       <LinearGradient
-        colors={[palette.accent, palette.glow]}
+        colors={[palette.accentFill, palette.glow]}
         start={[0, 0]}
         end={[1, 1]}
         style={SWATCH}
@@ -68,7 +68,7 @@ export default function ThemeGrid() {
   const rewards = rewardsOf(useConfigQuery().config);
   const baseThemes = THEME_IDS.filter((id) => !rewards.some(({ themeId }) => themeId === id));
   return (
-    <View role="radiogroup" aria-label={t("settings.theme")} className="flex-row flex-wrap">
+    <View role="radiogroup" aria-label={t("settings.theme")} className="flex-row flex-wrap justify-center">
       {baseThemes.map((themeId) => (
         <Swatch key={themeId} themeId={themeId} />
       ))}
