@@ -1,5 +1,6 @@
 import { SNOW_CM_PER_MM } from "../../contract/conditions.js";
 import { DAY, HOUR } from "../../contract/time.js";
+import { loadGazetteer } from "../places/gazetteer.js";
 import { drift } from "./noise.js";
 import { hourAngle, northernSummer, sunHeight, sunOn } from "./sun.js";
 import { writeForecast } from "./writeForecast.js";
@@ -43,14 +44,11 @@ function valuesAt(time, place) {
   };
 }
 
-// The signs of these zone names are the reverse of their offsets.
-const zoneAtSea = ({ lon }) => `Etc/GMT${lon > 0 ? "-" : "+"}${Math.abs(Math.round(lon / 15))}`;
-
-/** Made-up weather that follows latitude, season and hour at `{lat, lon, timeZone?}`. */
+/** Made-up weather that follows latitude, season and hour, in the place's own time zone. */
 export const sampleForecast = (place, now) =>
   writeForecast({
     now,
-    timeZone: place.timeZone ?? zoneAtSea(place),
+    timeZone: loadGazetteer().timeZoneAt(place.lat, place.lon),
     valuesAt: (time) => valuesAt(time, place),
     sunOn: (midnight) => sunOn(midnight, place),
   });

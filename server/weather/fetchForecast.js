@@ -1,7 +1,7 @@
 import { downloadJson } from "../sources/download.js";
 import { MEGABYTE } from "../sources/units.js";
 import { conditionsAt, WEEK_DAYS } from "./forecastAt.js";
-import { readForecast, WANTED_VARIABLES } from "./readForecast.js";
+import { readForecast, unusableForecast, WANTED_VARIABLES } from "./readForecast.js";
 
 const SOURCE = { name: "The weather source", maxBytes: 2 * MEGABYTE };
 
@@ -23,9 +23,14 @@ function forecastUrl(baseUrl, { lat, lon }) {
   return url.href;
 }
 
-export async function fetchForecast(baseUrl, position, { signal, now }) {
+const hasHoursAfter = (forecast, time) => forecast.hours.some((hour) => hour.time > time);
+
+/** Throws for a forecast that must not replace `lastGood`: a poorer one, or one without the present. */
+export async function fetchForecast(baseUrl, position, { signal, now, lastGood }) {
   const forecast = readForecast(await downloadJson(forecastUrl(baseUrl, position), SOURCE, signal));
-  // Throws for a forecast that misses the present, so it never replaces the last good one.
   conditionsAt(forecast, now());
+  if (!hasHoursAfter(forecast, now()) && lastGood && hasHoursAfter(lastGood.read(), now())) {
+    throw unusableForecast("sent no hours");
+  }
   return forecast;
 }

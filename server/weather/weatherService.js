@@ -19,7 +19,7 @@ export function createWeatherService({ settings, config, gazetteer, samples, now
     const { value, stamp, validUntil } = await read({
       key: `${lat},${lon}`,
       source: baseUrl,
-      load: (signal) => fetchForecast(baseUrl, { lat, lon }, { signal, now }),
+      load: (signal, lastGood) => fetchForecast(baseUrl, { lat, lon }, { signal, now, lastGood }),
     });
     const time = now();
     const forecast = forecastAt(value, time);

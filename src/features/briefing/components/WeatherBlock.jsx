@@ -13,7 +13,8 @@ import Block from "./Block";
 
 const ICON = 48;
 
-export default function WeatherBlock({ weather, reading }) {
+/** `told` are the spells whose hours the advice above has given. */
+export default function WeatherBlock({ weather, reading, told }) {
   const locale = useLocale();
   const { palette } = useTheme();
   const [placeSheet, chooseCity] = useSheet(PlaceSheet);
@@ -37,7 +38,7 @@ export default function WeatherBlock({ weather, reading }) {
             />
 
             <Sentence className="shrink grow basis-scaled-192">
-              {describeWeather(reading, locale)}
+              {describeWeather(reading, locale, told)}
             </Sentence>
           </View>
         )}

@@ -30,10 +30,11 @@ export function conditionTones(palette, onAccent) {
 
   const single = Object.fromEntries(Object.keys(ON_LIGHT).map((key) => [key, palette.onAccent]));
   // With one colour, only a paler back layer keeps the shapes apart.
-  if (!isDark(palette.onAccent)) return { ...single, cutout: palette.accent, behindOpacity: 0.66 };
+  if (!isDark(palette.onAccent))
+    return { ...single, cutout: palette.accentFill, behindOpacity: 0.66 };
 
   // A black sun or cloud would look like bad news, so a dark colour only outlines them.
-  const body = palette.ink;
+  const body = isDark(palette.page) ? palette.ink : palette.page;
   const outline = { stroke: palette.onAccent, strokeWidth: 2.2, strokeLinejoin: "round" };
   return {
     ...single,

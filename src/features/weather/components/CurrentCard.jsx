@@ -13,8 +13,8 @@ export default function CurrentCard({ weather, reading }) {
   const { palette } = useTheme();
   const { tempC, feelsLikeC, conditionCode, isDay } = reading.current;
   return (
-    <View testID="weather-current" className="overflow-hidden rounded-card bg-accent">
-      <LinearGradient colors={[palette.accent, palette.glow]} start={[0, 0]} end={[1, 1]}>
+    <View testID="weather-current" className="overflow-hidden rounded-card bg-accentFill">
+      <LinearGradient colors={[palette.accentFill, palette.glow]} start={[0, 0]} end={[1, 1]}>
         <View className="p-margin">
           <View className="flex-row flex-wrap items-center justify-between">
             <Copy variant="figure" tone="onAccent">

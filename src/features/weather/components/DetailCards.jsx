@@ -2,7 +2,9 @@ import { View } from "react-native";
 import Card from "../../../shared/components/basics/Card";
 import Copy from "../../../shared/components/basics/Copy";
 import Icon from "../../../shared/components/basics/Icon";
+import { capitalise } from "../../../shared/i18n/createLocale";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
+import { gustWords } from "../lib/words";
 
 function sunTimes(today, { t, time }) {
   if (today?.polar) return t(`weather.polar.${today.polar}`);
@@ -13,15 +15,16 @@ export default function DetailCards({ reading: { current, today } }) {
   const locale = useLocale();
   const { t, wind, percent, number } = locale;
   const known = (value, format) => (value === null || value === undefined ? null : format(value));
+  const gusts = (kph) => capitalise(gustWords(kph, locale));
   const details = [
-    ["wind", "wind", known(current.windKph, wind)],
+    ["wind", "wind", known(current.windKph, wind), known(current.gustKph, gusts)],
     ["humidity", "drop", known(current.humidity, percent)],
-    ["uv", "sun", known(today?.uvIndexMax, (index) => number(index, 1))],
+    ["uv", "sun", known(today?.uvIndexMax, (index) => number(index))],
     ["sun", "briefing", sunTimes(today, locale)],
   ];
   return (
     <View className="flex-row flex-wrap gap-3">
-      {details.map(([name, icon, value]) => (
+      {details.map(([name, icon, value, note]) => (
         <Card
           key={name}
           accessible
@@ -33,7 +36,14 @@ export default function DetailCards({ reading: { current, today } }) {
             </Copy>
             <Icon name={icon} size={20} tone="muted" />
           </View>
-          <Copy variant="heading">{value ?? t("common.unknown")}</Copy>
+          <View>
+            <Copy variant="heading">{value ?? t("common.unknown")}</Copy>
+            {note && (
+              <Copy variant="caption" tone="muted">
+                {note}
+              </Copy>
+            )}
+          </View>
         </Card>
       ))}
     </View>

@@ -1,46 +1,15 @@
 import { useState } from "react";
 import { ScrollView, View } from "react-native";
-import Svg, { Circle, Line, Polyline } from "react-native-svg";
 import Copy from "../../../shared/components/basics/Copy";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import { useTheme } from "../../../shared/styles/ThemeProvider";
-import { conditionWords } from "../lib/describeWeather";
+import { hourName, spokenHour } from "../lib/words";
 import ConditionIcon from "./ConditionIcon";
+import TemperaturePlot from "./TemperaturePlot";
 
 const HOURS_SHOWN = 12;
 const LABEL_EVERY = 3;
 const PLOT_HEIGHT = 56;
-const PLOT_MARGIN = 8;
-// So that a steady day draws a flat line, not a mountain range.
-const LEAST_SPAN_C = 6;
-
-function Plot({ hours, peak, width }) {
-  const { palette } = useTheme();
-  const low = Math.min(...hours.map((hour) => hour.tempC));
-  const span = Math.max(peak.tempC - low, LEAST_SPAN_C);
-  const middle = (low + peak.tempC) / 2;
-  const points = hours.map((hour, index) => [
-    ((index + 0.5) * width) / hours.length,
-    PLOT_HEIGHT / 2 - ((hour.tempC - middle) / span) * (PLOT_HEIGHT - 2 * PLOT_MARGIN),
-  ]);
-  return (
-    <Svg width={width} height={PLOT_HEIGHT} aria-hidden>
-      {[PLOT_MARGIN, PLOT_HEIGHT / 2, PLOT_HEIGHT - PLOT_MARGIN].map((y) => (
-        <Line key={y} x1={0} x2={width} y1={y} y2={y} stroke={palette.line} strokeDasharray="4 4" />
-      ))}
-      <Polyline points={points.join(" ")} fill="none" stroke={palette.faint} strokeWidth={2} />
-      {points.map(([x, y], index) => (
-        <Circle
-          key={index}
-          cx={x}
-          cy={y}
-          r={hours[index] === peak ? 5.5 : 3}
-          fill={hours[index] === peak ? palette.accent : palette.faint}
-        />
-      ))}
-    </Svg>
-  );
-}
 
 /** A label that may be wider than its column. One at the chart's edge starts there. */
 const Wide = ({ isAtEdge, ...rest }) => (
@@ -51,27 +20,20 @@ const Wide = ({ isAtEdge, ...rest }) => (
 
 function HourColumn({ hour, isFirst, isPeak, showsTime, showsChance, hasLongFigures, isCramped }) {
   const locale = useLocale();
-  const { t, temp, degrees, percent, language } = locale;
+  const { temp, degrees, percent } = locale;
   const { palette } = useTheme();
-  const when = hour.isNow ? t("weather.now") : locale.hour(hour.wall);
   const chance = hour.rainChancePct === null ? null : percent(hour.rainChancePct);
   // The degree sign gives way before the figures run into each other.
   const figure = hasLongFigures || isCramped ? degrees(hour.tempC) : temp(hour.tempC);
-  const spoken = [
-    when,
-    temp(hour.tempC),
-    conditionWords(hour, language),
-    chance && t(`weather.chanceOf.${hour.form}`, { chance }),
-  ];
   return (
     <View
       accessible
       role="img"
-      aria-label={spoken.filter(Boolean).join(", ")}
+      aria-label={spokenHour(hour, locale)}
       className={`grow items-center gap-1 ${hasLongFigures ? "w-scaled-27" : "w-scaled-21"}`}
     >
       <Wide tone="muted" isAtEdge={isFirst}>
-        {showsTime ? when : ""}
+        {showsTime ? hourName(hour, locale) : ""}
       </Wide>
       <ConditionIcon
         code={hour.conditionCode}
@@ -83,7 +45,7 @@ function HourColumn({ hour, isFirst, isPeak, showsTime, showsChance, hasLongFigu
       <View style={{ height: PLOT_HEIGHT }} />
       <View className="h-7 w-4 justify-end">
         <View
-          className={`min-h-0.5 rounded-[4px] ${hour.wet ? "bg-accent" : "bg-line"}`}
+          className={`min-h-0.5 rounded-[4px] ${hour.wet ? "bg-accentFill" : "bg-line"}`}
           style={{ height: `${hour.rainChancePct ?? (hour.wet ? 50 : 0)}%` }}
         />
       </View>
@@ -131,7 +93,7 @@ export default function HourlyChart({ reading }) {
           ))}
           {/* Laid over the gap in each column, above the bar and its figure. */}
           <View className="absolute bottom-scaled-16 mb-[36px]">
-            <Plot hours={hours} peak={peak} width={width} />
+            <TemperaturePlot hours={hours} width={width} height={PLOT_HEIGHT} />
           </View>
         </View>
       </ScrollView>

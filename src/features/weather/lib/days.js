@@ -1,10 +1,11 @@
 import { conditionKind } from "../../../../contract/conditions";
 import { DAY, HOUR } from "../../../../contract/time";
 import { highest, lowest } from "./figures";
-import { fallsAs, FORMS, outlookOf } from "./precipitation";
+import { fallsAs, FORMS, outlookOf, OVERCAST } from "./precipitation";
 import { sizeOf } from "./spells";
 
-const OVERCAST = 3;
+const FREEZING_RAIN = 67;
+const THUNDERSTORM = 95;
 const PLAIN_CODE = { rain: 63, snow: 73 };
 const CODE_FOR = {
   rain: { drops: 61, showers: 80, steady: 63, heavy: 65 },
@@ -33,13 +34,13 @@ function prevailingSky(hours) {
   return Math.round(cloud / codes.length);
 }
 
-function dayCode(row, hours, { form, strength, isLikely }) {
+function dayCode(row, hours, { form, size, isLikely }) {
   const storm = hours.find((hour) => hour.isStorm && hour.wet === form);
-  if (storm) return Math.max(storm.conditionCode, 95);
+  if (storm) return Math.max(storm.conditionCode, THUNDERSTORM);
   if (!isLikely)
     return prevailingSky(hours) ?? (fallsAs(row.conditionCode) ? OVERCAST : row.conditionCode);
-  if (hours.some((hour) => hour.wet === form && hour.isFreezingRain)) return 67;
-  if (strength) return CODE_FOR[form][strength];
+  if (size?.isFreezing) return FREEZING_RAIN;
+  if (size?.strength) return CODE_FOR[form][size.strength];
   return fallsAs(row.conditionCode) === form ? row.conditionCode : PLAIN_CODE[form];
 }
 
@@ -68,13 +69,12 @@ export function readDay({ row, wall, hours, current }) {
     isRestOfDay,
     minC: lowest(temps, "tempC"),
     maxC: highest(temps, "tempC"),
-    conditionCode: dayCode(row, hours, { form, strength: size?.strength, isLikely }),
+    conditionCode: dayCode(row, hours, { form, size, isLikely }),
     isDay: !hours.length || hours.some((hour) => hour.isDay !== false),
     form,
     chancePct: outlook[form].chancePct,
     isLikely,
     size,
     gustKph: highest(hours, "gustKph"),
-    uvIndexMax: highest(hours, "uvIndex") ?? row.uvIndexMax,
   };
 }

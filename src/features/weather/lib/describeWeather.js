@@ -1,59 +1,97 @@
-import { conditionKind, conditionText } from "../../../../contract/conditions";
-import { capitalise } from "../../../shared/i18n/createLocale";
+import { DAY, HOUR } from "../../../../contract/time";
+import { startOfDay } from "../../../shared/lib/wallClock";
+import { describeSpells, sentence } from "./describeSpells";
+import { FORMS } from "./precipitation";
+import { horizonOf, isEvening, isMorning, notableFeelsLike } from "./temperature";
+import { conditionWords, listed, unmarked } from "./words";
 
-/** The present conditions in lower case, or null where the source gave none. */
-export function conditionWords({ conditionCode, isDay }, language) {
-  if (conditionKind(conditionCode) === "unknown") return null;
-  return conditionText(conditionCode, language, isDay);
-}
+export { conditionWords };
 
-function opening({ current, today, hoursLeft }, { t, temp, language }) {
+function opening({ current }, { t, temp, language }) {
   const condition = conditionWords(current, language);
   const now = t(condition ? "weather.say.now" : "weather.say.nowPlain", {
     condition,
     temp: temp(current.tempC),
   });
-  if (!today) return capitalise(now);
-  if (today.maxC - current.tempC < 1) return t("weather.say.atHigh", { now: capitalise(now) });
-  const isRising = hoursLeft.some((hour) => today.maxC - hour.tempC < 1);
-  return t(isRising ? "weather.say.rising" : "weather.say.high", {
-    now: capitalise(now),
-    high: temp(today.maxC),
-  });
+  const feels = notableFeelsLike(current);
+  return sentence(feels === null ? now : t("weather.say.feels", { now, feels: temp(feels) }));
 }
 
-function precipitation({ hoursLeft, outlook, current }, { t, hour }) {
-  const first = hoursLeft.find((each) => each.wet);
-  if (!first) {
-    const form = ["rain", "snow"].find((each) => outlook[each].likely);
-    if (form) return t(`weather.say.${form}.likely`);
-    const isSurelyDry = outlook.rain.chancePct !== null && !hoursLeft.some((each) => each.falls);
-    return isSurelyDry && hoursLeft.length
-      ? t(`weather.say.${current.isDay === false ? "dryNight" : "dry"}`)
-      : null;
+const trendPhrase = ({ trend }, { t, temp }) =>
+  trend && t(`weather.say.${trend.direction}`, { temp: temp(trend.tempC) });
+
+function trendSentence(reading, locale) {
+  const { trend, today, current, wall } = reading;
+  const { t, temp, hour } = locale;
+  if (!trend) {
+    const isAtHigh = isMorning(wall) && today && temp(today.maxC) === temp(current.tempC);
+    return isAtHigh && t("weather.say.noWarmer");
   }
-  if (!first.isNow) return t(`weather.say.${first.wet}.starts`, { hour: hour(first.wall) });
-
-  const dry = hoursLeft.find((each) => !each.wet);
-  if (!dry) return t(`weather.say.${first.wet}.stays`);
-  const again = hoursLeft.find((each) => each.wet && each.at > dry.at);
-  const values = { hour: hour(dry.wall), again: again && hour(again.wall) };
-  if (again?.wet === first.wet) return t(`weather.say.${first.wet}.pauses`, values);
-  const stops = t(`weather.say.${first.wet}.stops`, values);
-  return again ? `${stops} ${t(`weather.say.${again.wet}.starts`, { hour: values.again })}` : stops;
+  const phrase = trendPhrase(reading, locale);
+  if (trend.wall === null) return sentence(phrase);
+  return sentence(t("weather.say.by", { trend: phrase, hour: hour(trend.wall) }));
 }
 
-function comparison({ warmerThanYesterdayC: gap }, { t, tempGap }) {
-  if (gap === null) return null;
-  return t(gap > 0 ? "weather.say.warmer" : "weather.say.colder", { gap: tempGap(Math.abs(gap)) });
+const comparisonPhrase = ({ warmerThanYesterdayC: gap }, { t, tempGap }) =>
+  gap && t(gap > 0 ? "weather.say.warmer" : "weather.say.colder", { gap: tempGap(Math.abs(gap)) });
+
+function periodAhead({ wall, hours }) {
+  const end = horizonOf(wall);
+  const daytime = isMorning(wall) ? "day" : "restOfDay";
+  return {
+    hours: hours.filter((hour) => hour.wall < end),
+    start: wall,
+    end,
+    name: isEvening(wall) ? "night" : daytime,
+  };
 }
 
-/** The day's weather as a person would say it, with *key words* marked. */
-export function describeWeather(reading, locale) {
-  const sentences = [
-    `${opening(reading, locale)}.`,
-    precipitation(reading, locale),
-    comparison(reading, locale),
-  ];
-  return sentences.filter(Boolean).join(" ");
+/** Where the hours carry no chances, the day's own figure is all that is known. */
+function unplacedSentence({ outlook, current, hoursLeft }, { t }) {
+  const isUnplaced = (form) =>
+    outlook[form].likely && current.falls !== form && !hoursLeft.some(({ wet }) => wet === form);
+  const form = FORMS.find(isUnplaced);
+  return form && t(`weather.say.likelyToday.${form}`);
 }
+
+/** What is still to come, as a person would say it, with *key words* marked. */
+export function describeAhead(reading, locale, told) {
+  const { current } = reading;
+  const unplaced = unplacedSentence(reading, locale);
+  const comparison = comparisonPhrase(reading, locale);
+  const saysDry = !unplaced && !current.falls;
+  return listed(
+    [
+      trendSentence(reading, locale),
+      unplaced,
+      ...describeSpells(periodAhead(reading), locale, { current, told, saysDry }),
+      comparison && locale.t("weather.say.today", { comparison }),
+    ],
+    " ",
+  );
+}
+
+/** The present, then what is to come. `told` are spells whose hours the advice has given. */
+export const describeWeather = (reading, locale, told) =>
+  listed([opening(reading, locale), describeAhead(reading, locale, told)], " ");
+
+/** One day's rain, snow, storms and gusts with their hours; empty on a calm, dry day. */
+export function describeDay(day, { current, wall }, locale) {
+  const isToday = day.wall === startOfDay(wall);
+  const period = {
+    hours: day.hours,
+    start: day.wall,
+    end: day.wall + DAY,
+    name: isToday && wall >= day.wall + HOUR ? "restOfDay" : "day",
+  };
+  return listed(describeSpells(period, locale, { current }), " ");
+}
+
+const asPlainWords = (phrase) => (reading, locale) =>
+  unmarked(phrase(reading, locale) || "") || null;
+
+/** "warming to 9°" or "falling to −3°", or null where the temperature holds. */
+export const trendWords = asPlainWords(trendPhrase);
+
+/** "4° colder than yesterday", or null where nobody would notice. */
+export const comparisonWords = asPlainWords(comparisonPhrase);

@@ -3,11 +3,11 @@
 import { conditionKind, SNOW_CM_PER_MM } from "../../../../contract/conditions";
 
 export const LIKELY_PCT = 40;
-const POSSIBLE_PCT = 25;
+export const POSSIBLE_PCT = 25;
 /** The least that forecasts count as precipitation. */
 const MEASURABLE_MM = 0.1;
 const SNOW_AT_OR_BELOW_C = 0;
-const OVERCAST = 3;
+export const OVERCAST = 3;
 const LIGHTEST_CODE = { rain: 61, snow: 71 };
 
 export const FORMS = ["rain", "snow"];

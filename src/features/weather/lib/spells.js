@@ -3,12 +3,15 @@ import { HOUR } from "../../../../contract/time";
 import { highest, total } from "./figures";
 
 const WINDY_OVER_KPH = 40;
-const GUSTY_FROM_KPH = 55;
+export const GUSTY_FROM_KPH = 55;
 const GALE_FROM_KPH = 75;
 const HEAVY_RAIN = { codes: [65, 82], inAnHour: 4, inAll: 15 };
 const HEAVY_SNOW = { codes: [86], inAnHour: 2, inAll: 10 };
-const LIGHT_BELOW = 1;
-const SHOWER_LASTS_HOURS = 3;
+/** Millimetres of rain, or centimetres of snow. */
+export const LIGHT_BELOW = 1;
+const LIGHT_RAIN_CODE = 61;
+export const SHOWER_LASTS_HOURS = 3;
+const STEADY_FROM_MM_AN_HOUR = 0.5;
 const STRONG_STORM_FROM_CODE = 96;
 
 function isHeavy(hours, field, { codes, inAnHour, inAll }) {
@@ -23,11 +26,13 @@ function rainStrength(hours) {
   if (isHeavy(hours, "precipMm", HEAVY_RAIN)) return "heavy";
   const totalMm = total(hours, "precipMm");
   if (totalMm === null) return null;
-  const isRainingNow = hours[0].isNow && hours[0].conditionCode > 61;
-  if (totalMm < LIGHT_BELOW && !isRainingNow) return "drops";
+  const isMoreThanDropsNow = hours[0].isNow && hours[0].conditionCode > LIGHT_RAIN_CODE;
+  if (totalMm < LIGHT_BELOW && !isMoreThanDropsNow) return "drops";
   const showery = hours.filter((hour) => conditionKind(hour.conditionCode) === "showers");
-  const isShowery = hours.length <= SHOWER_LASTS_HOURS || showery.length * 2 > hours.length;
-  return isShowery ? "showers" : "steady";
+  const outlastsShower = (hour, index) =>
+    hours[index + SHOWER_LASTS_HOURS]?.at === hour.at + SHOWER_LASTS_HOURS * HOUR;
+  const isSteady = hours.some(outlastsShower) && totalMm >= STEADY_FROM_MM_AN_HOUR * hours.length;
+  return isSteady && showery.length * 2 <= hours.length ? "steady" : "showers";
 }
 
 function snowStrength(hours) {
@@ -54,6 +59,7 @@ const KINDS = {
 /** How much of a `kind` of weather some of its hours bring. */
 export const sizeOf = (kind, hours) => ({
   strength: KINDS[kind].strength(hours),
+  isFreezing: kind === "rain" && hours.some((hour) => hour.isFreezingRain),
   chancePct: highest(hours, "rainChancePct"),
   totalMm: total(hours, "precipMm"),
   snowCm: total(hours, "snowCm"),

@@ -5,11 +5,14 @@ import { highest } from "./figures";
 const NOTICEABLE_C = 3;
 const RISE_FROM_C = 1.5;
 const DAYTIME = { from: 8 * HOUR, to: 20 * HOUR };
+const NOON = 12 * HOUR;
 const EVENING_FROM = 18 * HOUR;
 
 const clockOf = (wall) => wall - startOfDay(wall);
 /** To a tenth, as the figures come: 8.2 − 5.2 must be 3. */
 const gap = (a, b) => Math.round((a - b) * 10) / 10;
+
+export const isMorning = (wall) => clockOf(wall) < NOON;
 
 /** From the evening on, "ahead" runs through the night; before it, to the end of the day. */
 export const isEvening = (wall) => clockOf(wall) >= EVENING_FROM;
@@ -23,8 +26,7 @@ export const notableFeelsLike = ({ tempC, feelsLikeC }) =>
 export function temperatureTrend({ current, hours, today, wall }) {
   const horizon = horizonOf(wall);
   // Every day cools after dark, which is no news in the morning.
-  const isMorning = clockOf(wall) < 12 * HOUR;
-  const fallsBy = isMorning ? startOfDay(wall) + DAYTIME.to : horizon - HOUR;
+  const fallsBy = isMorning(wall) ? startOfDay(wall) + DAYTIME.to : horizon - HOUR;
   const ahead = hours.filter((hour) => hour.wall > wall && hour.wall < horizon);
   const pick = (some, sign) =>
     some.reduce((best, hour) => (sign * hour.tempC > sign * best.tempC ? hour : best), current);
@@ -35,12 +37,13 @@ export function temperatureTrend({ current, hours, today, wall }) {
   );
 
   const [rise, fall] = [gap(peak.tempC, current.tempC), gap(current.tempC, dip.tempC)];
-  if (fall >= NOTICEABLE_C && (rise < RISE_FROM_C || (isMorning && fall > rise))) {
+  const isAfternoon = !isMorning(wall) && !isEvening(wall);
+  if (fall >= NOTICEABLE_C && (rise < RISE_FROM_C || (!isAfternoon && fall > rise))) {
     return { direction: "falling", tempC: dip.tempC, wall: dip.wall };
   }
   if (rise >= RISE_FROM_C) return { direction: "rising", tempC: peak.tempC, wall: peak.wall };
   // Without its hours, a morning still has the day's high ahead.
-  if (isMorning && !ahead.length && today && gap(today.maxC, current.tempC) >= RISE_FROM_C) {
+  if (isMorning(wall) && !ahead.length && today && gap(today.maxC, current.tempC) >= RISE_FROM_C) {
     return { direction: "rising", tempC: today.maxC, wall: null };
   }
   return null;

@@ -1,5 +1,6 @@
 import { useMemo } from "react";
 import { View } from "react-native";
+import Sentence from "../../../shared/components/basics/Sentence";
 import Header from "../../../shared/components/layout/Header";
 import IconButton from "../../../shared/components/controls/IconButton";
 import TroubleBar from "../../../shared/components/dataState/TroubleBar";
@@ -16,28 +17,31 @@ import DailyForecast from "../components/DailyForecast";
 import DetailCards from "../components/DetailCards";
 import HourlyChart from "../components/HourlyChart";
 import NoWeather from "../components/NoWeather";
+import PlaceMode from "../components/PlaceMode";
 import PlaceNote from "../components/PlaceNote";
 import PlaceSheet from "../components/PlaceSheet";
-import { readWeather } from "../lib/readWeather";
+import { describeAhead } from "../lib/describeWeather";
+import { readWeek } from "../lib/readWeather";
 import { useWeather } from "../queries/useWeather";
 
-function Forecast({ weather, reading }) {
-  const { t } = useLocale();
+function Forecast({ weather, reading, DayOutfit }) {
+  const locale = useLocale();
+  const { t } = locale;
+  const ahead = describeAhead(reading, locale) || null;
   const { credit, sample } = weather.snapshot;
   return (
     <>
       <PlaceNote weather={weather} />
-      <CurrentCard weather={weather} reading={reading} />
+      <View className="gap-3">
+        <CurrentCard weather={weather} reading={reading} />
+        {ahead && <Sentence testID="weather-ahead">{ahead}</Sentence>}
+      </View>
       {reading.hours.length > 0 && (
         <Section title={t("weather.nextHours")}>
           <HourlyChart reading={reading} />
         </Section>
       )}
-      {reading.days.length > 0 && (
-        <Section title={t("weather.nextDays")}>
-          <DailyForecast days={reading.days} />
-        </Section>
-      )}
+      {reading.days.length > 0 && <DailyForecast reading={reading} DayOutfit={DayOutfit} />}
       <DetailCards reading={reading} />
       <View>
         {credit && !sample && <Credit {...credit} />}
@@ -47,12 +51,13 @@ function Forecast({ weather, reading }) {
   );
 }
 
-export default function WeatherScreen() {
+/** `DayOutfit` draws what to wear on a `day` of the `reading`. */
+export default function WeatherScreen({ DayOutfit }) {
   const { t, date, time } = useLocale();
   const now = useNow();
   const weather = useWeather();
   const { snapshot } = weather;
-  const reading = useMemo(() => snapshot && readWeather(snapshot, now), [snapshot, now]);
+  const reading = useMemo(() => snapshot && readWeek(snapshot, now), [snapshot, now]);
   const refresh = useRefresh([weather]);
   const [placeSheet, chooseCity] = useSheet(PlaceSheet);
 
@@ -65,10 +70,15 @@ export default function WeatherScreen() {
         {refresh.button}
         <IconButton icon="pin" label={t("places.changePlace")} onPress={chooseCity} />
       </Header>
+      {weather.hasPlace && (
+        <View className="px-margin pb-2">
+          <PlaceMode />
+        </View>
+      )}
       <TroubleBar statuses={reading ? [weather] : []} />
       <ScrollBody refreshControl={refresh.control}>
         {reading ? (
-          <Forecast weather={weather} reading={reading} />
+          <Forecast weather={weather} reading={reading} DayOutfit={DayOutfit} />
         ) : (
           <NoWeather weather={weather} onChooseCity={chooseCity} />
         )}
