@@ -54,7 +54,7 @@ test("classes become the theme's styles, and follow a change of appearance", asy
   const headline = () => screen.getByText("Jacket and umbrella");
   expect(headline()).toHaveStyle({
     color: "#282424",
-    fontFamily: "PretendardBold",
+    fontFamily: "PretendardStd-Bold",
     fontSize: 24,
     lineHeight: 30,
   });
@@ -154,7 +154,7 @@ test("Settings switches the language at once", async () => {
   await launch();
   await openTab("settings");
   await press(screen.getByRole("radio", { name: "Русский" }));
-  expect(screen.getByText("Любимые темы")).toBeOnTheScreen();
+  expect(screen.getByText("Рубрики")).toBeOnTheScreen();
   await openTab("briefing");
   expect(screen.getByTestId("briefing-outfit")).toHaveTextContent(/Куртка и зонт/);
 });
