@@ -1,10 +1,8 @@
 const hasHoursAfter = ({ hourly }, at) => hourly.some(({ time }) => Date.parse(time) > at);
 
-/** Throws for an answer without hours while the `saved` one has some left, so that it stays. */
+/** The `answer`, or the `saved` forecast marked as old where only that one has hours left. */
 export function unlessPoorer(answer, saved) {
   const at = Date.parse(answer.fetchedAt);
-  if (saved && hasHoursAfter(saved, at) && !hasHoursAfter(answer, at)) {
-    throw new Error("The weather came without its hours.");
-  }
-  return answer;
+  const isPoorer = saved && hasHoursAfter(saved, at) && !hasHoursAfter(answer, at);
+  return isPoorer ? { ...saved, stale: true } : answer;
 }
