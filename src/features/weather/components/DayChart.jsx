@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import Card from "../../../shared/components/basics/Card";
@@ -8,6 +7,7 @@ import { useTheme } from "../../../shared/styles/ThemeProvider";
 import { highest, lowest } from "../lib/figures";
 import { hourName, rangeWords } from "../lib/words";
 import TemperaturePlot, { FEELS_DASH } from "./TemperaturePlot";
+import { useWidth } from "./useWidth";
 
 const PLOT_HEIGHT = 96;
 const BARS_HEIGHT = 32;
@@ -87,7 +87,7 @@ function TimeAxis({ hours }) {
 export default function DayChart({ hours }) {
   const locale = useLocale();
   const { palette } = useTheme();
-  const [width, setWidth] = useState(0);
+  const [width, measure] = useWidth();
   const range = (field) => rangeWords(lowest(hours, field), highest(hours, field), locale);
   return (
     <Card testID="day-chart" className="gap-1">
@@ -97,7 +97,7 @@ export default function DayChart({ hours }) {
           {locale.t("weather.day.feels", { range: range("feelsLikeC") })}
         </Key>
       )}
-      <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <View onLayout={measure}>
         <TemperaturePlot hours={hours} width={width} height={PLOT_HEIGHT} showsFeelsLike />
         {hours.some((hour) => hour.wet || hour.falls) && <AmountBars hours={hours} width={width} />}
       </View>

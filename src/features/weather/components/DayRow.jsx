@@ -51,15 +51,13 @@ export default function DayRow({ reading, day, low, high, DayOutfit }) {
           <ConditionIcon code={day.conditionCode} isDay={day.isDay} size={28} palette={palette} />
           <Range day={day} low={low} high={high} />
         </View>
-        <View className="flex-row flex-wrap items-center gap-x-1">
-          {day.isRestOfDay && (
-            <Copy variant="caption" tone="muted">
-              {capitalise(locale.t("weather.fromNow"))}:
-            </Copy>
-          )}
-          <Icon name={day.form === "snow" ? "snow" : "drop"} size={13} tone={tone} />
-          <Copy variant="caption" tone={tone} className="shrink grow basis-scaled-72">
-            {[chance, ...dayNotes(day, locale)].join(" · ")}
+        <View className="flex-row gap-1">
+          <View className="h-scaled-16 justify-center">
+            <Icon name={day.form === "snow" ? "snow" : "drop"} size={13} tone={tone} />
+          </View>
+          <Copy variant="caption" tone={tone} className="flex-1">
+            {day.isRestOfDay && `${capitalise(locale.t("weather.fromNow"))}: `}
+            {[chance, ...dayNotes(day, locale)].join("\u00a0· ")}
           </Copy>
           <Icon name="forward" size={16} tone="muted" />
         </View>

@@ -1,104 +1,82 @@
 import { memo } from "react";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import Copy from "../../../shared/components/basics/Copy";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import { useTheme } from "../../../shared/styles/ThemeProvider";
-import { hourAmount, hourName, listed, spokenHour } from "../lib/words";
+import { hourAmount, hourName, spokenHour } from "../lib/words";
 import ConditionIcon from "./ConditionIcon";
 
 const UNKNOWN = "–";
-const CELL = "border-t border-line py-2";
+// Large text puts one half under the other, so every figure names itself.
+const HALF = "grow basis-scaled-128 flex-row";
 
-const known = (value, format) => (value === null ? null : format(value));
-
-const FIGURES = {
-  temp: { variant: "label", text: (hour, { temp }) => temp(hour.tempC) },
-  feels: { tone: () => "muted", text: (hour, { temp }) => known(hour.feelsLikeC, temp) },
-  chance: {
-    tone: (hour) => (hour.wet ? "accent" : "muted"),
-    text: (hour, locale) =>
-      listed([known(hour.rainChancePct, locale.percent), hourAmount(hour, locale)], " "),
-  },
-  wind: {
-    text: (hour, { speed }) =>
-      listed([known(hour.windKph, speed), known(hour.gustKph, (kph) => `(${speed(kph)})`)], " "),
-  },
-};
-
-function Heading({ name, className }) {
-  const { t, unit } = useLocale();
-  return (
-    <View className="h-scaled-34 justify-end">
-      <Copy variant="caption" tone="muted" className={className}>
-        {name && t(`weather.day.column.${name}`, { unit: unit("wind") })}
+const Cell = ({ note, tone = "muted", className, children }) => (
+  <View className={`basis-0 ${className}`}>
+    {children}
+    {note && (
+      <Copy variant="caption" tone={tone}>
+        {note}
       </Copy>
-    </View>
-  );
-}
+    )}
+  </View>
+);
 
-function FigureColumn({ name, hours }) {
+function HourRow({ hour }) {
   const locale = useLocale();
-  const { variant = "small", tone, text } = FIGURES[name];
-  return (
-    <View aria-hidden className="grow">
-      <Heading name={name} className="pl-2 text-right" />
-      {hours.map((hour) => (
-        <Copy
-          key={hour.at}
-          variant={variant}
-          tone={tone?.(hour)}
-          className={`${CELL} pl-2 text-right`}
-        >
-          {text(hour, locale) || UNKNOWN}
-        </Copy>
-      ))}
-    </View>
-  );
-}
-
-/**
- * Laid out by column, so that each is as wide as its longest figure in any unit and text size.
- * A screen reader gets each whole row from its time.
- */
-function HourTable({ hours }) {
-  const locale = useLocale();
+  const { t, temp, percent, wind, speed } = locale;
   const { palette } = useTheme();
+  const { tempC, feelsLikeC, rainChancePct, windKph, gustKph } = hour;
+  const tone = hour.wet ? "accent" : "muted";
   return (
-    <ScrollView
-      horizontal
-      testID="day-hours"
-      tabIndex={0}
-      role="group"
-      aria-label={locale.t("weather.day.hours")}
-      contentContainerStyle={{ flexGrow: 1 }}
+    <View
+      accessible
+      role="img"
+      aria-label={spokenHour(hour, locale)}
+      className="flex-row flex-wrap gap-y-1 border-t border-line py-2"
     >
-      <View>
-        <Heading />
-        {hours.map((hour) => (
-          <Copy
-            key={hour.at}
-            role="img"
-            aria-label={spokenHour(hour, locale)}
-            variant="small"
-            tone="muted"
-            className={`${CELL} pr-1.5`}
-          >
-            {hourName(hour, locale)}
-          </Copy>
-        ))}
-      </View>
-      <View>
-        <Heading />
-        {hours.map((hour) => (
-          <View key={hour.at} className="grow basis-0 justify-center border-t border-line">
-            <ConditionIcon code={hour.conditionCode} isDay={hour.isDay} palette={palette} />
+      <View className={HALF}>
+        <Copy variant="small" tone="muted" className="grow-[3] basis-0">
+          {hourName(hour, locale)}
+        </Copy>
+        <Cell
+          className="grow-[5]"
+          note={feelsLikeC !== null && t("weather.day.feelsShort", { temp: temp(feelsLikeC) })}
+        >
+          <View className="flex-row items-center gap-1.5">
+            <ConditionIcon
+              code={hour.conditionCode}
+              isDay={hour.isDay}
+              size={20}
+              palette={palette}
+            />
+            <Copy variant="label">{temp(tempC)}</Copy>
           </View>
-        ))}
+        </Cell>
       </View>
-      {Object.keys(FIGURES).map((name) => (
-        <FigureColumn key={name} name={name} hours={hours} />
+      <View className={HALF}>
+        <Cell className="grow-[3] items-end" tone={tone} note={hourAmount(hour, locale)}>
+          <Copy variant="small" tone={tone}>
+            {rainChancePct === null ? UNKNOWN : percent(rainChancePct)}
+          </Copy>
+        </Cell>
+        <Cell
+          className="grow-[5] items-end"
+          note={gustKph !== null && t("weather.day.gustsShort", { speed: speed(gustKph) })}
+        >
+          <Copy variant="small">{windKph === null ? UNKNOWN : wind(windKph)}</Copy>
+        </Cell>
+      </View>
+    </View>
+  );
+}
+
+function HourTable({ hours }) {
+  return (
+    <View testID="day-hours">
+      {hours.map((hour) => (
+        <HourRow key={hour.at} hour={hour} />
       ))}
-    </ScrollView>
+    </View>
   );
 }
 

@@ -1,6 +1,6 @@
 import Svg, { Circle, Path } from "react-native-svg";
 import { useTheme } from "../../../shared/styles/ThemeProvider";
-import { highest, lowest } from "../lib/figures";
+import { highest, lowest, topOf } from "../lib/figures";
 
 const MARGIN = 8;
 // So that a steady day draws a flat line, not a mountain range.
@@ -9,11 +9,17 @@ const ROUND = { fill: "none", strokeLinecap: "round", strokeLinejoin: "round" };
 
 export const FEELS_DASH = "1 5";
 
-/** A dot for each hour in the middle of its column, with the warmest in the accent. */
-export default function TemperaturePlot({ hours, width, height, showsFeelsLike = false }) {
+/** A dot for each hour in the middle of its column, with the warmest of `scaleHours` in the accent. */
+export default function TemperaturePlot({
+  hours,
+  scaleHours = hours,
+  width,
+  height,
+  showsFeelsLike = false,
+}) {
   const { palette } = useTheme();
   const feelsHours = showsFeelsLike ? hours.filter((hour) => hour.feelsLikeC !== null) : [];
-  const drawn = [...hours, ...feelsHours.map((hour) => ({ tempC: hour.feelsLikeC }))];
+  const drawn = [...scaleHours, ...feelsHours.map((hour) => ({ tempC: hour.feelsLikeC }))];
   const [low, high] = [lowest(drawn, "tempC"), highest(drawn, "tempC")];
   const perDegree = (height - 2 * MARGIN) / Math.max(high - low, LEAST_SPAN_C);
   const x = (hour) => ((hours.indexOf(hour) + 0.5) * width) / hours.length;
@@ -21,7 +27,7 @@ export default function TemperaturePlot({ hours, width, height, showsFeelsLike =
   const points = (some, field) => some.map((hour) => `${x(hour)} ${y(hour[field])}`);
 
   const air = points(hours, "tempC");
-  const peak = hours.reduce((top, hour) => (hour.tempC > top.tempC ? hour : top));
+  const peak = topOf(scaleHours, "tempC");
   const grid = [MARGIN, height / 2, height - MARGIN].map((level) => `M0 ${level}H${width}`);
   return (
     <Svg width={width} height={height} aria-hidden>
@@ -42,7 +48,9 @@ export default function TemperaturePlot({ hours, width, height, showsFeelsLike =
         strokeWidth={showsFeelsLike ? 4.5 : 6}
         {...ROUND}
       />
-      <Circle cx={x(peak)} cy={y(peak.tempC)} r={5.5} fill={palette.accent} />
+      {hours.includes(peak) && (
+        <Circle cx={x(peak)} cy={y(peak.tempC)} r={5.5} fill={palette.accent} />
+      )}
     </Svg>
   );
 }

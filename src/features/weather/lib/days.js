@@ -2,7 +2,7 @@ import { conditionKind } from "../../../../contract/conditions";
 import { DAY, HOUR } from "../../../../contract/time";
 import { highest, lowest } from "./figures";
 import { fallsAs, FORMS, outlookOf, OVERCAST } from "./precipitation";
-import { sizeOf } from "./spells";
+import { sizesOf } from "./spells";
 
 const FREEZING_RAIN = 67;
 const THUNDERSTORM = 95;
@@ -51,8 +51,8 @@ function dayCode(row, hours, { form, size, isLikely }) {
 export function readDay({ row, wall, hours, current }) {
   const outlook = outlookOf(row, hours, current?.isForecast ? null : current?.falls);
   const form = mainForm(outlook, hours);
-  const wet = hours.filter((hour) => hour.wet === form);
-  const size = wet.length ? sizeOf(form, wet) : null;
+  const sizes = sizesOf(hours).sort((a, b) => (b.form === form) - (a.form === form));
+  const size = sizes.find((each) => each.form === form) ?? null;
   const isLikely = outlook[form].likely;
 
   const isCovered = hours.at(-1)?.wall >= wall + DAY - HOUR;
@@ -75,6 +75,7 @@ export function readDay({ row, wall, hours, current }) {
     chancePct: outlook[form].chancePct,
     isLikely,
     size,
+    sizes,
     gustKph: highest(hours, "gustKph"),
   };
 }

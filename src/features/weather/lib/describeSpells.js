@@ -2,7 +2,7 @@ import { HOUR } from "../../../../contract/time";
 import { capitalise } from "../../../shared/i18n/createLocale";
 import { highest } from "./figures";
 import { FORMS, LIKELY_PCT, POSSIBLE_PCT } from "./precipitation";
-import { GUSTY_FROM_KPH, SHOWER_LASTS_HOURS, sizeOf, spellsOf } from "./spells";
+import { GUSTY_FROM_KPH, SHOWER_LASTS_HOURS, sizeOf, sizesOf, spellsOf } from "./spells";
 import { chanceWords, gustWords, listed, sizeAmount, sizeName } from "./words";
 
 // A `period` is `{hours, start, end, name}`, named "day", "restOfDay" or "night".
@@ -41,28 +41,30 @@ const runsOfOneKind = (spells) =>
 
 function nameOfRun(spells, size, isFalling, locale) {
   const [{ kind, hours }] = spells;
-  if (size.isFreezing) return sizeName(kind, size, locale);
+  if (size.isFreezing) return sizeName(size, locale);
   // The present has its own words, and not every hour of a long or broken spell is heavy.
   const isOneBurst = !isFalling && spells.length === 1 && hours.length <= SHOWER_LASTS_HOURS;
   if (size.strength === "heavy" && !isOneBurst)
     return locale.t(`weather.size.${kind}.heavyAtTimes`);
   if (isFalling || spells.length > 2) return locale.t(`weather.size.${kind}.plain`);
-  return sizeName(kind, size, locale);
+  return sizeName(size, locale);
 }
 
-const withAmount = (text, form, size, locale) => {
-  const amount = sizeAmount(form, size, locale);
-  return amount ? `${text} (${amount})` : text;
-};
+function withAmounts(text, sizes, locale) {
+  const amounts = listed(
+    sizes.map((size) => sizeAmount(size, locale)),
+    ` ${locale.t("weather.say.and")} `,
+  );
+  return amounts ? `${text} (${amounts})` : text;
+}
 
 function clause(spells, { period, isFalling, isHedged }, locale) {
-  const [{ kind }] = spells;
-  const size = sizeOf(kind, hoursOf(spells));
+  const [size] = sizesOf(hoursOf(spells));
   const when = timing(spells, period, locale);
   if (!when && isFalling) return null;
   const what = nameOfRun(spells, size, isFalling, locale);
   const text = locale.t(isHedged ? "weather.say.likely" : "weather.say.certain", { what, when });
-  return withAmount(text.trim(), kind, size, locale);
+  return withAmounts(text.trim(), [size], locale);
 }
 
 function timedSentence(spells, period, current, locale) {
@@ -71,7 +73,8 @@ function timedSentence(spells, period, current, locale) {
   const runs = runsOfOneKind(spells);
   if (runs.length > 2) {
     const when = timing(spells, period, locale);
-    return sentence(t("weather.say.certain", { what: t("weather.size.mixed"), when }));
+    const text = t("weather.say.certain", { what: t("weather.size.mixed"), when });
+    return sentence(withAmounts(text.trim(), sizesOf(hoursOf(spells)), locale));
   }
   const isFalling = spells[0].isNow && current?.falls === spells[0].kind;
   const isUnsure = spells[0].isNow || (highest(runs[0], "chancePct") ?? 100) < SURE_FROM_PCT;
@@ -82,12 +85,9 @@ function timedSentence(spells, period, current, locale) {
 
 /** For spells whose hours the reader has just been given: only how much they bring. */
 function sizeSentence(spells, locale) {
-  const sizes = FORMS.map((form) => {
-    const hours = hoursOf(spells.filter(({ kind }) => kind === form));
-    if (!hours.length) return null;
-    const size = sizeOf(form, hours);
-    return withAmount(sizeName(form, size, locale), form, size, locale);
-  });
+  const sizes = sizesOf(hoursOf(spells)).map((size) =>
+    withAmounts(sizeName(size, locale), [size], locale),
+  );
   const what = listed(sizes, ` ${locale.t("weather.say.and")} `);
   return what && sentence(locale.t("weather.say.expect", { what }));
 }

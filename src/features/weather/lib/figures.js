@@ -12,3 +12,7 @@ export const lowest = (hours, field) => over(hours, field, (values) => Math.min(
 /** To a hundredth, as the figures come, so that a sum meets a threshold exactly. */
 export const total = (hours, field) =>
   over(hours, field, (values) => Math.round(values.reduce((a, b) => a + b) * 100) / 100);
+
+/** The first hour with the highest figure. */
+export const topOf = (hours, field) =>
+  hours.reduce((top, hour) => (hour[field] > top[field] ? hour : top));

@@ -1,6 +1,7 @@
 import { conditionKind } from "../../../../contract/conditions";
 import { HOUR } from "../../../../contract/time";
 import { highest, total } from "./figures";
+import { FORMS } from "./precipitation";
 
 const WINDY_OVER_KPH = 40;
 export const GUSTY_FROM_KPH = 55;
@@ -65,6 +66,13 @@ export const sizeOf = (kind, hours) => ({
   snowCm: total(hours, "snowCm"),
   gustKph: highest(hours, "gustKph"),
 });
+
+/** The size of the rain and of the snow in some hours, each with its `form`, where there is any. */
+export const sizesOf = (hours) =>
+  FORMS.flatMap((form) => {
+    const wet = hours.filter((hour) => hour.wet === form);
+    return wet.length ? { form, ...sizeOf(form, wet) } : [];
+  });
 
 function spellsOfKind(kind, hours) {
   const spells = [];

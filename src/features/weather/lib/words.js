@@ -38,11 +38,11 @@ export const hourAmount = ({ falls, precipMm, snowCm }, locale) =>
   falls && depthWords(falls, { rainMm: precipMm, snowCm }, locale, Number.MIN_VALUE);
 
 /** A spell's or a day's amount, where that is more than its name already says. */
-export const sizeAmount = (form, { totalMm, snowCm }, locale) =>
+export const sizeAmount = ({ form, totalMm, snowCm }, locale) =>
   depthWords(form, { rainMm: totalMm, snowCm }, locale, LIGHT_BELOW);
 
 /** "steady rain": the name for the `size` of some wet hours. */
-export function sizeName(form, { strength, isFreezing }, { t }) {
+export function sizeName({ form, strength, isFreezing }, { t }) {
   return t(`weather.size.${form}.${isFreezing ? "freezing" : (strength ?? "plain")}`);
 }
 
@@ -61,9 +61,9 @@ export function spokenHour(hour, locale) {
 }
 
 /** What a day's row says after its chance: the size of what falls, and strong gusts. */
-export function dayNotes({ form, size, gustKph }, locale) {
+export function dayNotes({ sizes, gustKph }, locale) {
   return [
-    size && listed([sizeName(form, size, locale), sizeAmount(form, size, locale)]),
+    ...sizes.map((size) => listed([sizeName(size, locale), sizeAmount(size, locale)])),
     gustKph >= GUSTY_FROM_KPH && gustWords(gustKph, locale),
   ].filter(Boolean);
 }
