@@ -40,17 +40,34 @@ function load(name, from = ROOT) {
 const Figure = load("./src/features/outfit/components/figure/Figure").default;
 const Head = load("./src/features/outfit/components/figure/Head").default;
 const ConditionIcon = load("./src/features/weather/components/ConditionIcon").default;
+const { GARMENTS, WARDROBE } = load("./src/features/outfit/lib/wardrobe");
 const { THEME_IDS, paletteOf } = load("./src/shared/styles/themes");
 const { CONDITION_CODES } = load("./contract/conditions");
 
-const BANDS = ["heavyCoat", "warmCoat", "jacket", "lightJacket", "tShirt", "lightClothing", null];
-const EXTRAS = ["umbrella", "windproof", "snow", "ice", "thunder", "sunscreen"];
-const MIXES = EXTRAS.reduce((all, extra) => [...all, ...all.map((mix) => [...mix, extra])], [[]]);
+const BANDS = [...GARMENTS, null];
+const ITEMS = WARDROBE.filter(({ rule }) => rule).map(({ id }) => id);
+const SIGNS = ["rain", "snow", "storm", "ice", "wind", "sun", "danger"];
+// What real days put together, each shown on every garment.
+const MIXES = [
+  "umbrella waterproofShoes rain",
+  "umbrella windproof rain wind storm danger",
+  "raincoat waterproofShoes gloves rain wind",
+  "hat gloves scarf boots hood snow",
+  "umbrella windproof hat gloves scarf boots hood rain snow ice wind",
+  "raincoat hat gloves boots hood rain snow",
+  "windproof hat gloves scarf sunglasses sun wind",
+  "shorts sunglasses sunHat sunscreen sun",
+  "umbrella shorts sunscreen waterproofShoes rain",
+].map((mix) => mix.split(" "));
 const PALETTES = THEME_IDS.flatMap((id) => [paletteOf(id, "light"), paletteOf(id, "dark")]);
 const [LIGHT, DARK] = PALETTES;
 
 const draw = (component, props) => renderToStaticMarkup(createElement(component, props));
-const figure = (band, extras, palette, size) => draw(Figure, { band, extras, palette, size });
+function figure(garment, mix, palette, size) {
+  const [items, signs] = [ITEMS, SIGNS].map((known) => mix.filter((id) => known.includes(id)));
+  return draw(Figure, { look: garment && { garment, items, signs }, palette, size });
+}
+
 const row = (ground, cells) =>
   `<div style="display:flex;gap:8px;padding:8px;background:${ground}">${cells.join("")}</div>`;
 const bandRow = (palette, size, extrasAt) =>
@@ -61,7 +78,7 @@ const bandRow = (palette, size, extrasAt) =>
 
 function iconRows(palette, size, onAccent) {
   const ground = onAccent
-    ? `linear-gradient(90deg,${palette.accent},${palette.glow})`
+    ? `linear-gradient(90deg,${palette.accentFill},${palette.glow})`
     : palette.page;
   const looks = [
     ...[...CONDITION_CODES, null].map((code) => [code, true]),
@@ -76,15 +93,15 @@ function iconRows(palette, size, onAccent) {
 }
 
 const sheets = {
-  large: [[], ["umbrella"], EXTRAS].map((extras, i) =>
+  large: [[], MIXES[0], MIXES[4]].map((extras, i) =>
     bandRow(i === 1 ? DARK : LIGHT, 300, () => extras),
   ),
-  extras: EXTRAS.map((extra) => bandRow(LIGHT, 170, () => [extra])),
+  items: ITEMS.map((item) => bandRow(LIGHT, 170, () => [item])),
   combinations: MIXES.map((mix) => bandRow(LIGHT, 170, () => mix)),
   palettes: PALETTES.map((palette) =>
     row(palette.page, [
       bandRow(palette, 110, () => []),
-      bandRow(palette, 110, (i) => MIXES[[20, 10, 3, 19, 33, 32, 0][i]]),
+      bandRow(palette, 110, (i) => MIXES[[3, 5, 2, 1, 8, 7, 0][i]]),
     ]),
   ),
   conditions: [96, 24].flatMap((size) => [
@@ -113,15 +130,15 @@ const crop = (svg, side, [x, y, span], ground = "none") =>
   );
 
 const NO_SHADOW = { ...LIGHT, soft: "none" };
-const mascot = figure("heavyCoat", [], NO_SHADOW);
-const head = draw(Head, { outfit: {} });
+const mascot = figure("heavyCoat", ["hat", "gloves", "scarf"], NO_SHADOW);
+const head = draw(Head, {});
 // Android keeps only the alpha, so the face's dark features are cut out of a white head.
 const STENCIL = `<filter id="stencil" color-interpolation-filters="sRGB"><feColorMatrix values="0 0 0 0 1 0 0 0 0 1 0 0 0 0 1 2.2 0 0 0 -0.7"/></filter>`;
 
 const images = {
   icon: crop(mascot, 1024, [25, -4, 150], "#FFE08A"),
   adaptiveIcon: crop(mascot, 1024, [-58, -61, 316]),
-  splash: crop(figure(null, [], { ...NO_SHADOW, accent: "#3B7BEA" }), 600, [-8, -6, 216]),
+  splash: crop(figure(null, [], { ...NO_SHADOW, accentFill: "#3B7BEA" }), 600, [-8, -6, 216]),
   favicon: crop(`<svg>${head}</svg>`, 64, [48, 18, 104]),
   notificationIcon: crop(
     `<svg>${STENCIL}<g filter="url(#stencil)"><rect width="200" height="200"/>${head}</g></svg>`,

@@ -1,8 +1,12 @@
 import ArticleScreen from "../../features/news/screens/ArticleScreen";
 import FeedsScreen from "../../features/news/screens/FeedsScreen";
+import DayScreen from "../../features/outfit/screens/DayScreen";
+import WardrobeScreen from "../../features/outfit/screens/WardrobeScreen";
 
 /** The screens that open over the tabs. A screen's code runs when it is first got. */
 export const SCREENS = [
   { name: "Feeds", getScreen: () => FeedsScreen },
   { name: "Article", getScreen: () => ArticleScreen },
+  { name: "Day", getScreen: () => DayScreen },
+  { name: "Wardrobe", getScreen: () => WardrobeScreen },
 ];

@@ -1,53 +1,42 @@
 import { View } from "react-native";
 import Svg, { Line, Path } from "react-native-svg";
-import AfterLaunch from "../../../shared/components/layout/AfterLaunch";
 import Copy from "../../../shared/components/basics/Copy";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import { useTheme } from "../../../shared/styles/ThemeProvider";
 import Figure from "../../outfit/components/figure/Figure";
 import { figureLabel } from "../../outfit/lib/describeOutfit";
+import { lookOf } from "../../outfit/lib/look";
 import { mottoFor } from "../lib/mottoFor";
 
-const NO_EXTRAS = [];
 const TAIL = 8;
-const FIGURE = 176;
-const RULE = 9;
+const FIGURE = 148;
+const RULE = 3;
 
-/** The speech bubble's tail, the figure, and the rule that it stands on. */
-function Scene({ advice }) {
+/** The day's line in a speech bubble, over the figure and the rule that it stands on. */
+export default function Hero({ advice, dayOfYear }) {
   const locale = useLocale();
   const { palette } = useTheme();
+  const look = advice && lookOf(advice);
   return (
-    <>
+    <View className="-mb-5 items-center">
+      <View className="max-w-full rounded-button border border-line px-4 py-2">
+        <Copy testID="briefing-motto" variant="small" className="text-center">
+          {mottoFor(dayOfYear, locale.language)}
+        </Copy>
+      </View>
       <Svg width={16} height={TAIL + 1} style={{ marginTop: -1 }} aria-hidden>
         <Path d="M0 0l8 8 8-8" fill={palette.page} stroke={palette.line} />
       </Svg>
       <Figure
-        band={advice?.band.id ?? null}
-        extras={advice?.extras ?? NO_EXTRAS}
+        testID="figure"
+        look={look}
         palette={palette}
         size={FIGURE}
-        label={figureLabel(advice, locale)}
+        label={figureLabel(look, locale)}
       />
       <Svg width="100%" height={RULE} aria-hidden>
-        <Line x1={0} x2="100%" y1={8} y2={8} stroke={palette.line} strokeDasharray="5 5" />
+        <Line x1={0} x2="100%" y1={2} y2={2} stroke={palette.line} strokeDasharray="5 5" />
       </Svg>
-    </>
-  );
-}
-
-export default function Hero({ briefing: { advice, dayOfYear } }) {
-  const { language } = useLocale();
-  return (
-    <View className="items-center">
-      <View className="max-w-full rounded-button border border-line px-4 py-2">
-        <Copy testID="briefing-motto" variant="small" className="text-center">
-          {mottoFor(dayOfYear, language)}
-        </Copy>
-      </View>
-      <AfterLaunch height={TAIL + FIGURE + RULE}>
-        <Scene advice={advice} />
-      </AfterLaunch>
     </View>
   );
 }

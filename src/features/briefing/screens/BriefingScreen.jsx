@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo, useDeferredValue } from "react";
 import Header from "../../../shared/components/layout/Header";
 import Notice from "../../../shared/components/dataState/Notice";
 import TroubleBar from "../../../shared/components/dataState/TroubleBar";
@@ -8,6 +7,8 @@ import ScrollBody from "../../../shared/components/layout/ScrollBody";
 import { useRefresh } from "../../../shared/hooks/useRefresh";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import Advice from "../../outfit/components/Advice";
+import AdviceQuestion from "../../outfit/components/AdviceQuestion";
+import { useShownAdvice } from "../../outfit/hooks/useShownAdvice";
 import StreakBadge from "../../streak/components/StreakBadge";
 import WeatherMark from "../../weather/components/WeatherMark";
 import HeadlinesBlock from "../components/HeadlinesBlock";
@@ -16,10 +17,12 @@ import MoversBlock from "../components/MoversBlock";
 import WeatherBlock from "../components/WeatherBlock";
 import { useBriefing } from "../queries/useBriefing";
 
-const Briefing = memo(function Briefing({ briefing, widgets, weather, markets, news }) {
+export default function BriefingScreen() {
   const { t, date } = useLocale();
   const navigation = useNavigation();
-  const { reading, advice } = briefing;
+  const { briefing, widgets, weather, markets, news } = useBriefing();
+  const { reading } = briefing;
+  const { day, advice } = useShownAdvice(briefing);
   const refresh = useRefresh([...(widgets.weather ? [weather] : []), markets, news]);
 
   return (
@@ -33,30 +36,29 @@ const Briefing = memo(function Briefing({ briefing, widgets, weather, markets, n
       </Header>
       <TroubleBar statuses={[...(reading ? [weather] : []), markets, news]} />
       <ScrollBody refreshControl={refresh.control}>
-        <Hero briefing={briefing} />
-        {advice && (
+        <Hero advice={advice} dayOfYear={briefing.dayOfYear} />
+        {reading && (
           <Advice
             testID="briefing-outfit"
+            day={day}
             advice={advice}
             mark={<WeatherMark weather={weather} reading={reading} />}
           />
         )}
-        {widgets.weather && <WeatherBlock weather={weather} reading={reading} />}
+        {widgets.weather && (
+          <WeatherBlock weather={weather} reading={reading} told={advice?.toldSpells} />
+        )}
+        {reading && <AdviceQuestion />}
         {widgets.markets && <MoversBlock markets={markets} movers={briefing.movers} />}
         {widgets.news && <HeadlinesBlock news={news} headlines={briefing.headlines} />}
         {!Object.values(widgets).includes(true) && (
           <Notice
             message={t("briefing.noWidgets")}
             action={t("briefing.openSettings")}
-            onPress={() => navigation.navigate("Settings")}
+            onPress={() => navigation.navigate("Settings", { section: "widgets" })}
           />
         )}
       </ScrollBody>
     </Screen>
   );
-});
-
-export default function BriefingScreen() {
-  // Deferred, so that an answer that arrives never blocks a tap or a scroll.
-  return <Briefing {...useDeferredValue(useBriefing())} />;
 }

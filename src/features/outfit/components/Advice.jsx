@@ -1,44 +1,68 @@
 import { View } from "react-native";
 import Copy from "../../../shared/components/basics/Copy";
 import Icon from "../../../shared/components/basics/Icon";
-import Sentence from "../../../shared/components/basics/Sentence";
 import Touch from "../../../shared/components/basics/Touch";
 import { useSheet } from "../../../shared/hooks/useSheet";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
-import { outfitHeadline, outfitLines } from "../lib/describeOutfit";
+import { occasionWords } from "../lib/describeOutfit";
+import { showAdviceFor } from "../stores/shownDayStore";
+import AdviceBody from "./AdviceBody";
 import WhySheet from "./WhySheet";
 
-export default function Advice({ advice, mark, testID }) {
-  const locale = useLocale();
-  const [whySheet, openWhy] = useSheet(WhySheet, { advice });
+function DaySwitch({ shown }) {
+  const { t } = useLocale();
   return (
-    <>
-      <Touch testID={testID} onPress={openWhy} className="gap-1.5">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <View className="shrink flex-row flex-wrap items-center gap-x-2">
-            <Copy variant="small" tone="muted">
-              {locale.t("outfit.title")}
+    <View role="radiogroup" aria-label={t("outfit.title")} className="shrink flex-row flex-wrap">
+      {["today", "tomorrow"].map((day) => (
+        <Touch
+          key={day}
+          role="radio"
+          aria-checked={day === shown}
+          onPress={() => showAdviceFor(day)}
+          className="justify-center"
+        >
+          <View className={`rounded-chip px-3 py-1.5 ${day === shown ? "bg-accentFill" : ""}`}>
+            <Copy variant="label" tone={day === shown ? "onAccent" : "muted"}>
+              {t(`outfit.${day}`)}
             </Copy>
-            {mark}
           </View>
-          <View className="flex-row items-center">
+        </Touch>
+      ))}
+    </View>
+  );
+}
+
+/** The Briefing's block, for the `day` and `advice` of `useShownAdvice`. */
+export default function Advice({ day, advice, mark, testID }) {
+  const locale = useLocale();
+  const [whySheet, openWhy] = useSheet(WhySheet, { advice, day });
+  return (
+    <View testID={testID}>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <DaySwitch shown={day} />
+        {advice && (
+          <Touch onPress={openWhy} className="flex-row items-center">
             <Copy variant="label" tone="accent">
               {locale.t("outfit.why.open")}
             </Copy>
             <Icon name="forward" size={16} tone="accent" />
+          </Touch>
+        )}
+      </View>
+      {advice ? (
+        <Touch onPress={openWhy} className="gap-1.5">
+          <View className="-mb-1 flex-row flex-wrap items-center justify-between gap-x-2">
+            <Copy variant="small" tone="muted" className="shrink">
+              {occasionWords(advice, locale) ?? locale.t("outfit.title")}
+            </Copy>
+            {mark}
           </View>
-        </View>
-        <Copy variant="display">{outfitHeadline(advice, locale)}</Copy>
-        {outfitLines(advice, locale).map(({ icon, text }) => (
-          <View key={text} className="flex-row gap-2">
-            <View className="h-scaled-23 justify-center">
-              <Icon name={icon} size={18} tone="muted" />
-            </View>
-            <Sentence className="shrink">{text}</Sentence>
-          </View>
-        ))}
-      </Touch>
-      {whySheet}
-    </>
+          <AdviceBody advice={advice} />
+        </Touch>
+      ) : (
+        <Copy tone="muted">{locale.t("outfit.noForecast")}</Copy>
+      )}
+      {advice && whySheet}
+    </View>
   );
 }

@@ -1,29 +1,36 @@
+import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
-import Copy from "../../../shared/components/basics/Copy";
-import ChoiceChips from "../../../shared/components/controls/ChoiceChips";
-import TimeRow from "../../../shared/components/controls/TimeRow";
+import Row from "../../../shared/components/controls/Row";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
-import { COMFORT_SHIFT_C } from "../lib/bands";
-import { USUAL_HOURS } from "../lib/hoursOut";
-import { COMFORTS, useOutfit } from "../stores/outfitStore";
+import { timeOfDay } from "../../../shared/lib/wallClock";
+import { useOutfit } from "../stores/outfitStore";
 
-export default function OutfitSettings() {
-  const { t, tempGap } = useLocale();
-  const hoursOut = useOutfit((outfit) => outfit.hoursOut) ?? USUAL_HOURS;
+function hoursWords(outings, { t, hour }) {
+  if (!outings) return t("outfit.day.unstated");
+  const spans = outings.workday.map(({ from, to }) =>
+    [from, to].map((time) => hour(timeOfDay(time))).join("–"),
+  );
+  return spans.join(", ") || t("outfit.day.none");
+}
+
+/** The two rows that lead to the advice's own screens. */
+export default function OutfitSettings({ onOpen }) {
+  const locale = useLocale();
+  const navigation = useNavigation();
+  const outings = useOutfit((record) => record.outings);
+  const open = onOpen ?? navigation.navigate;
   return (
-    <View className="gap-1">
-      <ChoiceChips record={useOutfit} field="comfort" words="outfit.comfort" values={COMFORTS} />
-      <Copy variant="small" tone="muted">
-        {t("outfit.comfortHint", { gap: tempGap(COMFORT_SHIFT_C.runsCold) })}
-      </Copy>
-      {["from", "to"].map((edge) => (
-        <TimeRow
-          key={edge}
-          label={t(`outfit.hoursOut.${edge}`)}
-          value={hoursOut[edge]}
-          onChange={(time) => useOutfit.setState({ hoursOut: { ...hoursOut, [edge]: time } })}
-        />
-      ))}
+    <View>
+      <Row
+        label={locale.t("outfit.day.title")}
+        hint={hoursWords(outings, locale)}
+        onPress={() => open("Day")}
+      />
+      <Row
+        label={locale.t("outfit.wardrobe.title")}
+        hint={locale.t("outfit.wardrobe.hint")}
+        onPress={() => open("Wardrobe")}
+      />
     </View>
   );
 }

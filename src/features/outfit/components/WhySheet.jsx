@@ -1,33 +1,59 @@
+import { useNavigation } from "@react-navigation/native";
+import { useDeferredValue } from "react";
 import { View } from "react-native";
 import Copy from "../../../shared/components/basics/Copy";
 import Icon from "../../../shared/components/basics/Icon";
-import Section from "../../../shared/components/layout/Section";
 import { Sheet } from "../../../shared/components/gestures";
+import Section from "../../../shared/components/layout/Section";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import { explainOutfit } from "../lib/explainOutfit";
+import { iconOf } from "./icons";
+import Learned from "./Learned";
 import OutfitSettings from "./OutfitSettings";
+import VerdictChips from "./VerdictChips";
 
-export default function WhySheet({ advice, onClose }) {
+function Reasons({ advice, day }) {
   const locale = useLocale();
+  // Drawn after the sheet itself, so that opening it is two short tasks.
+  if (!useDeferredValue(true, false)) return null;
   return (
-    <Sheet title={locale.t("outfit.why.title")} onClose={onClose}>
-      {explainOutfit(advice, locale).map(({ icon, title, figure, rule }) => (
-        <View key={title} accessible className="flex-row gap-3">
-          <View className="h-10 w-10 items-center justify-center rounded-full bg-soft">
-            <Icon name={icon} size={20} tone="accent" />
+    <Section title={locale.t(`outfit.${day}`)}>
+      <View className="gap-4">
+        {explainOutfit(advice, locale).map(({ id, title, figure, rule }) => (
+          <View key={id} accessible className="flex-row gap-3">
+            <View className="h-10 w-10 items-center justify-center rounded-full bg-soft">
+              <Icon paths={iconOf(id)} size={22} tone="accent" />
+            </View>
+            <View className="shrink">
+              <Copy variant="heading">{title}</Copy>
+              <Copy variant="small">{figure}</Copy>
+              <Copy variant="small" tone="muted">
+                {rule}
+              </Copy>
+            </View>
           </View>
-          <View className="shrink">
-            <Copy variant="heading">{title}</Copy>
-            <Copy variant="small">{figure}</Copy>
-            <Copy variant="small" tone="muted">
-              {rule}
-            </Copy>
-          </View>
-        </View>
-      ))}
-      <Section title={locale.t("outfit.personal")}>
-        <OutfitSettings />
-      </Section>
+        ))}
+      </View>
+    </Section>
+  );
+}
+
+/** The controls stand above the reasons, so that they keep their place when the reasons change. */
+export default function WhySheet({ advice, day, onClose }) {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const leaveFor = (screen) => {
+    onClose();
+    navigation.navigate(screen);
+  };
+  return (
+    <Sheet title={t("outfit.why.title")} onClose={onClose}>
+      <View className="-mb-3">
+        <VerdictChips />
+        <Learned />
+      </View>
+      <Reasons advice={advice} day={day} />
+      <OutfitSettings onOpen={leaveFor} />
     </Sheet>
   );
 }

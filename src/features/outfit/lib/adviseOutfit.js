@@ -1,72 +1,98 @@
-import { bandFor } from "./bands";
-import { findingsFor, WINDY_OVER_KPH } from "./findings";
-import { dayAfter, hoursOf, outingAt, USUAL_HOURS } from "./hoursOut";
+import { DAY } from "../../../../contract/time";
+import { startOfDay } from "../../../shared/lib/wallClock";
+import { bandAt, edgesOf, shiftOf } from "./bands";
+import { colder, warmer } from "./changes";
+import { exposureOf } from "./exposure";
+import { overlap, planAt, planFor } from "./outings";
+import { stopsFor } from "./stops";
+import { GARMENTS, itemsFor } from "./wardrobe";
+import { warningsFor } from "./warnings";
+import { dodge, likelyFall, lyingSnowCm, possibleFall } from "./wetness";
 
-const EXTRA_FOR = {
-  rain: "umbrella",
-  snow: "snow",
-  wind: "windproof",
-  ice: "ice",
-  thunder: "thunder",
-  sun: "sunscreen",
-};
-const WET_FORMS = ["rain", "snow"];
-
-const extrasOf = (kinds) => [...new Set(kinds.map((kind) => EXTRA_FOR[kind]).filter(Boolean))];
-
-function tomorrowMorning(outing, reading, context) {
-  const hours = hoursOf(dayAfter(outing), reading.hours);
-  const [first] = hours.moments;
-  if (!first) return null;
-  const feelsLikeC = first.feelsLikeC ?? first.tempC;
-  const band = bandFor(feelsLikeC, context.comfort);
-  const kinds = findingsFor(hours, band, context).map(({ kind }) => kind);
-  const carried = kinds.filter((kind) => [...WET_FORMS, "wind"].includes(kind));
-  return { band, feelsLikeC, hour: first, items: extrasOf(carried) };
+function fallOf(form, plan, reading) {
+  const fall = likelyFall(form, plan, reading);
+  if (!fall) return null;
+  const meets = (spell) => plan.outings.some((outing) => overlap(outing, spell));
+  return { ...fall, isMet: !fall.spells.length || fall.spells.some(meets) };
 }
 
-/** Rain that is due today, though not while the reader is out. */
-function whileIndoors(form, { hoursLeft }, outing, isOver) {
-  const wet = hoursLeft.filter((hour) => hour.wet === form);
-  if (!wet.length) return [];
-  const later = wet.find((hour) => hour.wall >= outing.end);
-  const timing = isOver ? "tonight" : later ? "afterOuting" : "beforeOuting";
-  return { kind: form, hour: later ?? wet[0], peak: later ?? wet[0], timing };
+/** Whether a warning already gives all the hours of a fall. */
+const isToldBy = (warnings, { periods }) =>
+  warnings.some(
+    (warning) =>
+      warning.periods &&
+      periods.every(({ start, end }) =>
+        warning.periods.some((told) => told.start <= start && told.end >= end),
+      ),
+  );
+
+const isHeat = ({ kind }) => kind === "heat";
+
+function advise(plan, reading, record) {
+  const exposure = exposureOf(plan, reading, record);
+  if (!exposure) return null;
+  const edges = edgesOf(record);
+  const band = bandAt(exposure.departure.feelsC, edges);
+  const garment = GARMENTS[band.rank];
+  const met = { plan, reading, record, exposure, edges, band };
+  const day = {
+    ...met,
+    shiftC: shiftOf(record),
+    rain: fallOf("rain", plan, reading),
+    snow: fallOf("snow", plan, reading),
+    lyingSnowCm: lyingSnowCm(plan, reading),
+    warnings: warningsFor(met),
+  };
+
+  const { warnings } = day;
+  const falls = [day.rain, day.snow, possibleFall(exposure)]
+    .filter((fall) => fall?.periods.length)
+    .sort((a, b) => a.periods[0].start - b.periods[0].start);
+  const changes = [colder(day), warmer(day)].filter(Boolean);
+  const notes = [
+    ...falls.filter((fall) => fall.kind === "snow" || !isToldBy(warnings, fall)),
+    dodge(plan, reading),
+    ...changes.filter(({ kind }) => kind !== "hotter" || !warnings.some(isHeat)),
+  ].filter(Boolean);
+  const isErrand = plan.occasion === "home" || plan.occasion === "back";
+
+  return {
+    ...plan,
+    now: reading.wall,
+    departure: exposure.departure,
+    isCovered: exposure.isCovered,
+    isDark: exposure.hours.length > 0 && exposure.hours.every((hour) => hour.isDay === false),
+    travel: record.travel,
+    likelyPct: reading.outlook.likelyPct,
+    band: { ...band, id: garment },
+    items: [],
+    findings: [],
+    garment,
+    wear: itemsFor(garment, day),
+    warnings,
+    notes,
+    isSnowy: Boolean(day.snow?.isMet),
+    stops: isErrand ? [] : stopsFor(day, [...changes, ...falls]),
+    toldSpells: [...warnings, ...falls].flatMap(({ spells }) => spells ?? []),
+  };
 }
 
 /**
- * What to wear, from a weather reading. `band` and `items` are the headline: the feels-like now,
- * the rest of today's rain, the wind now. `findings` carry it through the reader's hours out.
+ * What to wear for the rest of today, from a weather reading and the reader's outfit record.
+ *
+ * `garment` and `wear` are the outfit; `warnings` (the gravest first) and `notes` are what the
+ * outings hold besides; `stops` picture the day. `occasion` is explained in outings.js. `isCovered`
+ * is false where the forecast ends before the last outing does.
  */
-export function adviseOutfit(reading, { hoursOut, comfort }) {
-  const { current, outlook } = reading;
-  const feelsLikeC = current.feelsLikeC ?? current.tempC;
-  const band = bandFor(feelsLikeC, comfort);
-  const context = {
-    comfort,
-    timeline: [...reading.earlierHours, ...reading.hours],
-    // Air temperature stands in only for a source with no feels-like, so like is compared with like.
-    feelsOf: (hour) => (current.feelsLikeC === null ? hour.tempC : hour.feelsLikeC),
-  };
+export const adviseOutfit = (reading, record) =>
+  advise(planAt(reading.wall, record), reading, record) ??
+  advise(planAt(reading.wall, { outings: null }), reading, record);
 
-  const outing = outingAt(reading.wall, hoursOut ?? USUAL_HOURS);
-  const isOver = reading.wall >= outing.end;
-  const found = isOver ? [] : findingsFor(hoursOf(outing, reading.hours), band, context);
-  const isFound = (form) => found.some(({ kind }) => kind === form);
-  const forms = WET_FORMS.filter((form) => outlook[form].likely || isFound(form));
-  const indoors = forms
-    .filter((form) => !isFound(form))
-    .flatMap((form) => whileIndoors(form, reading, outing, isOver));
-  const headline = [...forms, ...(current.windKph > WINDY_OVER_KPH ? ["wind"] : [])];
-
-  return {
-    band,
-    feelsLikeC,
-    windKph: current.windKph,
-    outlook,
-    items: extrasOf(headline),
-    findings: [...found, ...indoors],
-    extras: extrasOf([...headline, ...found.map(({ kind }) => kind)]),
-    tomorrow: isOver ? tomorrowMorning(outing, reading, context) : null,
-  };
+/** The same for the day that `wall` lies in, or null where the forecast does not reach it. */
+export function adviseDay(reading, record, wall) {
+  const day = startOfDay(wall);
+  if (day === startOfDay(reading.wall)) return adviseOutfit(reading, record);
+  return advise(planFor(day, record), reading, record);
 }
+
+export const adviseTomorrow = (reading, record) => adviseDay(reading, record, reading.wall + DAY);

@@ -1,73 +1,65 @@
 import { capitalise } from "../../../shared/i18n/createLocale";
+import { listOf, momentWords } from "./describeTime";
+import { GARMENTS, itemOf } from "./wardrobe";
 
-export const FINDING_ICONS = {
-  thunder: "bolt",
-  ice: "ice",
-  rain: "umbrella",
-  snow: "snow",
-  colder: "colder",
-  wind: "wind",
-  warmer: "warmer",
-  sun: "sun",
-};
+const T_SHIRT = GARMENTS.indexOf("tShirt");
 
-/** "jacket and umbrella"; "heavy coat, hat and gloves, plus umbrella". */
-export function listOutfit({ band, items }, { t }) {
-  const garment = t(`outfit.band.${band.id}`);
-  const names = items.map((item) => t(`outfit.item.${item}`));
+/** An item's name in lower case, in one of the wardrobe's forms. */
+export function nameOf(id, { language }, form = "name") {
+  const words = itemOf(id)[language];
+  return words[form] ?? words.name;
+}
+
+const namesAt = (place, { wear, band }, locale, form = band.rank >= T_SHIRT ? "light" : "name") =>
+  wear.filter((item) => item.place === place).map(({ id }) => nameOf(id, locale, form));
+
+/** "jacket", "heavy coat, hat and gloves", "light clothing and sun protection". */
+export function garmentWords(advice, locale) {
+  const { garment, occasion, isDark } = advice;
+  const isSunny = garment === GARMENTS.at(-1) && (occasion === "usual" || !isDark);
+  const parts = isSunny ? [locale.t("outfit.sunProtection")] : namesAt("garment", advice, locale);
+  return listOf([nameOf(garment, locale), ...parts], locale);
+}
+
+/** The headline in lower case: "jacket and umbrella"; "heavy coat, hat and gloves, plus umbrella". */
+export function listOutfit(advice, locale) {
+  const garment = garmentWords(advice, locale);
+  const names = namesAt("headline", advice, locale);
   if (!names.length) return garment;
-
   // A name that holds "and" or "or" of its own cannot be joined by another.
-  const isCompound = (name) => new RegExp(t("outfit.conjunctions")).test(name);
-  const join = (parts) => {
-    if (parts.length === 1 || parts.some(isCompound)) return parts.join(", ");
-    return t("outfit.and", { first: parts.slice(0, -1).join(", "), last: parts.at(-1) });
-  };
-  if (!isCompound(garment)) return join([garment, ...names]);
-  return t("outfit.plus", { garment, items: join(names) });
+  if (!new RegExp(locale.t("outfit.conjunctions")).test(garment)) {
+    return listOf([garment, ...names], locale);
+  }
+  return locale.t("outfit.plus", { garment, items: listOf(names, locale) });
 }
 
 export const outfitHeadline = (advice, locale) => capitalise(listOutfit(advice, locale));
 
-/** "from 17:00", "now", "until 11:00" or "from 13:00 to 15:00". */
-export function findingTime({ hour, until }, locale) {
-  const values = { from: locale.hour(hour.wall), to: until && locale.hour(until.wall) };
-  if (hour.isNow) return locale.t(until ? "outfit.when.until" : "outfit.when.now", values);
-  return locale.t(until ? "outfit.when.between" : "outfit.when.from", values);
-}
+/** The headline where room is short, in lower case: "sweater, umbrella". */
+export const shortOutfit = (advice, locale) =>
+  [nameOf(advice.garment, locale, "short"), ...namesAt("headline", advice, locale, "short")].join(
+    ", ",
+  );
 
-function findingLine(finding, locale) {
-  const { t, temp, wind, number } = locale;
-  const { kind, hour, peak, band, timing } = finding;
-  const values = { when: findingTime(finding, locale), hour: locale.hour(hour.wall) };
-  if (timing) return t(`outfit.line.${timing}`, { ...values, what: t(`outfit.falls.${kind}`) });
-  if (band) {
-    const garment = t(`outfit.${kind === "colder" ? "take" : "short"}.${band.id}`);
-    return t(`outfit.line.${kind}`, { ...values, garment, temp: temp(finding.feelsLikeC) });
+/** What completes the headline, in lower case: "hat, gloves and scarf". Empty on most mild days. */
+export const listKit = (advice, locale) => listOf(namesAt("kit", advice, locale), locale);
+
+/** What the headline dresses for, where that is not simply now. */
+export function occasionWords({ occasion, departure, day, now }, locale) {
+  const when = momentWords(departure, locale);
+  if (occasion === "back" || occasion === "home") {
+    const key = occasion === "home" && day > now ? "homeLater" : occasion;
+    return locale.t(`outfit.occasion.${key}`, { when });
   }
-  if (kind === "wind") values.wind = wind(peak.windKph);
-  if (kind === "sun") values.uv = number(peak.uvIndex);
-  return t(`outfit.line.${kind}`, values);
+  return departure.isNow ? null : locale.t("outfit.occasion.leaving", { when });
 }
 
-/** The short lines under the headline, as `{icon, text}`. */
-export function outfitLines({ findings, tomorrow }, locale) {
-  const lines = findings.map((finding) => ({
-    icon: FINDING_ICONS[finding.kind],
-    text: capitalise(findingLine(finding, locale)),
-  }));
-  if (!tomorrow) return lines;
-  const text = locale.t("outfit.line.tomorrow", {
-    outfit: listOutfit(tomorrow, locale),
-    hour: locale.hour(tomorrow.hour.wall),
-    temp: locale.temp(tomorrow.feelsLikeC),
-  });
-  return [...lines, { icon: "briefing", text }];
+/** What a screen reader says of the figure in a look; see look.js. */
+export function figureLabel(look, locale) {
+  if (!look) return locale.t("outfit.figureWaiting");
+  const { garment = look.band.id, items = look.extras } = look;
+  const names = [garment, ...items].map((id) => nameOf(id, locale));
+  return locale.t("outfit.figure", { outfit: names.join(", ") });
 }
 
-/** What a screen reader says of the figure. */
-export function figureLabel(advice, locale) {
-  if (!advice) return locale.t("outfit.figureWaiting");
-  const outfit = listOutfit({ band: advice.band, items: advice.extras }, locale);
-  return locale.t("outfit.figure", { outfit });
-}
+export { findingTime } from "./describeTime";

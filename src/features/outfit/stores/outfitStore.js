@@ -1,22 +1,49 @@
 import * as v from "valibot";
+import { calendarDate } from "../../../../contract/records/fields";
+import { WEEKDAYS } from "../../../shared/lib/wallClock";
 import { createRecordStore, movedFromSettings } from "../../../shared/storage/createRecordStore";
-import { wallTime } from "../../../shared/storage/fieldRules";
-import { USUAL_HOURS } from "../lib/hoursOut";
+import { salvagedList, someOf, wallTime } from "../../../shared/storage/fieldRules";
+import { areSoundEdges, COMFORT_SHIFT_C, USUAL_EDGES } from "../lib/bands";
+import { VERDICTS } from "../lib/learning";
+import { MOST_OUTINGS, USUAL_HOURS } from "../lib/outings";
 
-export const COMFORTS = ["runsCold", "neutral", "runsWarm"];
+export const COMFORTS = Object.keys(COMFORT_SHIFT_C);
+export const TRAVELS = ["foot", "bike"];
+export const RAIN_GEAR = ["umbrella", "raincoat"];
+
+const degrees = v.pipe(v.number(), v.integer());
+const outingList = v.pipe(
+  salvagedList(v.object({ from: wallTime, to: wallTime })),
+  v.transform((outings) => outings.slice(0, MOST_OUTINGS)),
+);
+const answer = v.object({
+  date: calendarDate,
+  verdict: v.picklist(VERDICTS),
+  learnedBeforeC: degrees,
+});
 
 // Format 1 stored the usual hours for everyone, so only other hours are the reader's own.
 function fromSettings({ hoursOut, comfort }) {
   const isUsual = hoursOut?.from === USUAL_HOURS.from && hoursOut?.to === USUAL_HOURS.to;
-  return { hoursOut: isUsual ? null : hoursOut, comfort };
+  const isOwn = !isUsual && v.is(wallTime, hoursOut?.from) && v.is(wallTime, hoursOut?.to);
+  return { outings: isOwn ? { workday: [hoursOut], dayOff: [hoursOut] } : null, comfort };
 }
 
-/** `hoursOut` is null until the reader states them. */
+/** `outings` is null until the reader states them. */
 export const useOutfit = createRecordStore(
   "outfit",
   {
-    hoursOut: [v.nullable(v.object({ from: wallTime, to: wallTime })), null],
+    outings: [v.nullable(v.object({ workday: outingList, dayOff: outingList })), null],
+    workdays: [someOf(WEEKDAYS), [1, 2, 3, 4, 5]],
+    travel: [v.picklist(TRAVELS), "foot"],
+    rainGear: [v.picklist(RAIN_GEAR), "umbrella"],
+    wasInvited: [v.boolean(), false],
     comfort: [v.picklist(COMFORTS), "neutral"],
+    edges: [v.pipe(v.array(degrees), v.check(areSoundEdges)), USUAL_EDGES],
+    itemsOff: [salvagedList(v.string()), []],
+    learnedC: [degrees, 0],
+    answer: [v.nullable(answer), null],
+    firstAdvisedOn: [v.nullable(calendarDate), null],
   },
   movedFromSettings(fromSettings),
 );

@@ -1,21 +1,20 @@
 import { G, Path } from "react-native-svg";
 
 import Line from "./Line";
-import Mug from "./Mug";
 import { FUR, FUR_DARK } from "./tones";
 
 // An arm is drawn along x from its shoulder. One hangs; the other waves, or holds the umbrella.
 const HANGING = "translate(73 118) rotate(128)";
 const RAISED = "translate(127 129) rotate(-25)";
 
-function Arm({ transform, outfit, sleeve, tones }) {
+function Arm({ transform, gloved, sleeve, tones }) {
   const half = sleeve ? sleeve.width / 2 : 0;
-  const paw = outfit.mittens ? tones.knit : FUR;
+  const paw = gloved ? tones.knit : FUR;
 
   return (
     <G transform={transform}>
-      <Line d="M0 0H34" color={paw} width={outfit.mittens ? 18 : 15} />
-      {outfit.mittens ? (
+      <Line d="M0 0H34" color={paw} width={gloved ? 18 : 15} />
+      {gloved ? (
         <Line d="M31 -5L34 -10" color={paw} width={7} />
       ) : (
         <Line d="M37.5 -2.3h3M37.5 2.3h3" color={FUR_DARK} width={1.5} />
@@ -37,16 +36,11 @@ function Arm({ transform, outfit, sleeve, tones }) {
   );
 }
 
-export default function Arms({ outfit, windproof, tones }) {
-  const sleeve = windproof
-    ? { width: 20, ...outfit.sleeve, length: 26, color: "shell", cuff: "shellDeep" }
-    : outfit.sleeve;
-
+export default function Arms(props) {
   return (
     <>
-      {outfit.mug && <Mug tones={tones} />}
-      <Arm transform={HANGING} outfit={outfit} sleeve={sleeve} tones={tones} />
-      <Arm transform={RAISED} outfit={outfit} sleeve={sleeve} tones={tones} />
+      <Arm transform={HANGING} {...props} />
+      <Arm transform={RAISED} {...props} />
     </>
   );
 }

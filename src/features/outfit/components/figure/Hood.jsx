@@ -3,7 +3,8 @@ import { Circle, Path } from "react-native-svg";
 import Line from "./Line";
 import { FLEECE } from "./tones";
 
-export default function Hood({ hatted, tones }) {
+export default function Hood({ worn, tones }) {
+  const hatted = Boolean(worn.head);
   return (
     <>
       {!hatted && (

@@ -21,13 +21,13 @@ const RAYS =
 export default function Sky({ has, tones }) {
   return (
     <>
-      {has.sunscreen && !has.thunder && (
+      {has.sun && (
         <>
           <Circle cx={25} cy={25} r={10.5} fill={SUN} />
           <Line d={RAYS} color={SUN} width={3} />
         </>
       )}
-      {has.thunder && (
+      {has.storm && (
         <>
           <Path
             d="M13 31A9 9 0 0 1 12 13A13 13 0 0 1 36 11A10 10 0 1 1 39 31Z"
@@ -36,20 +36,14 @@ export default function Sky({ has, tones }) {
           <Path d="M24 23H33L28 34H35L19 54L23 40H17Z" fill={SUN} />
         </>
       )}
-      {has.windproof && (
+      {has.wind && (
         <Line
           d="M5 98H26A5 5 0 1 0 21.5 91M11 105H36M3 112H13A4.5 4.5 0 1 1 9 119"
           color={tones.air}
           width={2.2}
         />
       )}
-      {has.umbrella && (
-        <Line
-          d={has.thunder || has.sunscreen ? RAIN : RAIN + HIGH_RAIN}
-          color={tones.rain}
-          width={3}
-        />
-      )}
+      {has.rain && <Line d={has.storm ? RAIN : RAIN + HIGH_RAIN} color={tones.rain} width={3} />}
       {has.snow && <Line d={FLAKES} color={tones.flake} width={2} />}
     </>
   );

@@ -1,11 +1,11 @@
-import { G, Path } from "react-native-svg";
+import { Path } from "react-native-svg";
 
 import Line from "./Line";
 
 /** The body of a shell, blown open so that the band's own garment still shows. */
-export default function Windproof({ padded, tones }) {
+export default function Windproof({ tones }) {
   return (
-    <G transform={padded ? "translate(-12 0) scale(1.12 1)" : "scale(1)"}>
+    <>
       <Path
         d="M72 104H83Q78 130 80 158Q68 159 57 154C57 138 62 118 72 104ZM128 104H117C118 128 123 148 134 159Q147 157 156 147C143 142 138 122 128 104Z"
         fill={tones.shell}
@@ -18,6 +18,6 @@ export default function Windproof({ padded, tones }) {
         d="M64 102L84 112L81 123Q68 119 64 102ZM136 102L116 112L119 123Q132 119 136 102Z"
         fill={tones.shellDeep}
       />
-    </G>
+    </>
   );
 }

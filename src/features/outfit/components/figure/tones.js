@@ -20,22 +20,24 @@ export const SUN_DEEP = "#F29B1D";
 /** The colours of clothes and weather in one palette. */
 export function tonesOf(palette) {
   const onDark = channels(palette.page)[0] < 128;
-  const [red, , blue] = channels(palette.accent);
+  const [red, , blue] = channels(palette.accentFill);
   // Scarf and windproof layer lie on the accent, so they come from the far side of the colour wheel.
   const warm = red > 120 && red > blue;
   const shell = warm ? "#35B8B2" : SUN;
 
   return {
-    main: palette.accent,
-    shade: blend(palette.accent, "#140F28", 0.12),
-    deep: blend(palette.accent, "#140F28", 0.32),
-    light: blend(palette.accent, WHITE, onDark ? 0.5 : 0.36),
-    pale: blend(palette.accent, WHITE, onDark ? 0.76 : 0.74),
+    main: palette.accentFill,
+    shade: blend(palette.accentFill, "#140F28", 0.12),
+    deep: blend(palette.accentFill, "#140F28", 0.32),
+    light: blend(palette.accentFill, WHITE, onDark ? 0.5 : 0.36),
+    pale: blend(palette.accentFill, WHITE, onDark ? 0.76 : 0.74),
     second: palette.glow,
     knit: warm ? "#237F8C" : "#F4664F",
     knitDeep: warm ? "#19626E" : "#D44A38",
     shell,
     shellDeep: warm ? "#23948F" : SUN_DEEP,
+    slicker: warm ? "#3D8FE0" : "#FFD23F",
+    slickerDeep: warm ? "#2A6DB3" : "#E5A910",
     trousers: onDark ? "#66739A" : "#39425F",
     shoes: onDark ? "#8A5A3C" : "#5A3823",
     ground: palette.soft,
