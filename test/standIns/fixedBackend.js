@@ -76,7 +76,8 @@ const route =
     const { delayMs, fail, answer = SUCCESS[name] } = behaviours[name] ?? behaviours.all ?? {};
     if (delayMs)
       await new Promise((done) => setTimeout(done, Math.min(delayMs, REQUEST_TIMEOUT_MS)));
-    if (delayMs >= REQUEST_TIMEOUT_MS) throw Object.assign(new Error("Timed out"), { code: "ECONNABORTED" });
+    if (delayMs >= REQUEST_TIMEOUT_MS)
+      throw Object.assign(new Error("Timed out"), { code: "ECONNABORTED" });
     if (fail) throw FAILURES[fail](name);
     return answer(...values);
   };

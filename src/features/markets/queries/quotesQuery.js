@@ -3,7 +3,10 @@ import { savedQuery } from "../../../shared/queries/savedQuery";
 import { fetchQuotes, quoteList } from "./marketsCalls";
 
 export function quotesQuery(assets, freshForMs = FRESH_MS.quotes) {
-  const symbols = assets.filter((asset) => !asset.isWithdrawn).map((asset) => asset.symbol).sort();
+  const symbols = assets
+    .filter((asset) => !asset.isWithdrawn)
+    .map((asset) => asset.symbol)
+    .sort();
   return savedQuery({
     queryKey: ["quotes", ...symbols],
     queryFn: () => (symbols.length ? fetchQuotes(symbols) : []),

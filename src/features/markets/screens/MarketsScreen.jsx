@@ -34,9 +34,11 @@ function AssetRow({ asset }) {
           <Change percent={asset.quote.change24hPct} />
         </View>
       ) : (
-        !asset.isWithdrawn && <Copy variant="small" tone="muted">
-          {t("markets.noPrice")}
-        </Copy>
+        !asset.isWithdrawn && (
+          <Copy variant="small" tone="muted">
+            {t("markets.noPrice")}
+          </Copy>
+        )
       )}
     </View>
   );

@@ -13,11 +13,7 @@ function Thumbnail({ uri }) {
   if (isBroken) return null;
   return (
     <View aria-hidden className="rounded-thumb bg-fill">
-      <Image
-        source={{ uri }}
-        style={THUMBNAIL}
-        onError={() => setBroken(true)}
-      />
+      <Image source={{ uri }} style={THUMBNAIL} onError={() => setBroken(true)} />
     </View>
   );
 }

@@ -11,7 +11,9 @@ export default function NoArticles({ status }) {
   const count = status.failedFeeds;
   return (
     <Notice
-      message={count ? `${t("news.failedFeeds", { count })}. ${t("news.restQuiet")}` : t("news.quiet")}
+      message={
+        count ? `${t("news.failedFeeds", { count })}. ${t("news.restQuiet")}` : t("news.quiet")
+      }
       action={t("common.refresh")}
       onPress={() => status.refresh()}
     />

@@ -17,7 +17,13 @@ function feed(items, category = "tech") {
   };
 }
 const titles = (articles) => articles.map(({ title }) => title);
-const listed = (...lists) => titles(mergeArticles(lists.map((items) => feed(items)), NOW));
+const listed = (...lists) =>
+  titles(
+    mergeArticles(
+      lists.map((items) => feed(items)),
+      NOW,
+    ),
+  );
 const ageLists = (maxLength, oldest) =>
   fc.array(fc.array(fc.nat(oldest), { maxLength: 50, size: "max" }), { maxLength, size: "max" });
 
@@ -25,7 +31,9 @@ test("a list is the 50 newest of the last 7 days, one per link", () => {
   fc.assert(
     fc.property(ageLists(4, 240), (lists) => {
       const expected = [...new Set(lists.flat())].filter((age) => age <= 168).sort((a, b) => a - b);
-      expect(listed(...lists.map((ages) => ages.map((age) => item(age, age))))).toEqual(expected.slice(0, 50));
+      expect(listed(...lists.map((ages) => ages.map((age) => item(age, age))))).toEqual(
+        expected.slice(0, 50),
+      );
     }),
     { seed: 4 },
   );
@@ -72,7 +80,9 @@ describe("the reader's own feeds", () => {
         expect(dates).toEqual([...dates].sort().reverse());
         lists.forEach((ages, f) => {
           const own = titles(articles).filter((title) => title.startsWith(`${f}-`));
-          expect(own.length).toBeGreaterThanOrEqual(Math.min(ages.length, Math.floor(50 / lists.length)));
+          expect(own.length).toBeGreaterThanOrEqual(
+            Math.min(ages.length, Math.floor(50 / lists.length)),
+          );
         });
       }),
       { seed: 6, numRuns: 40 },

@@ -52,6 +52,8 @@ test("addresses that lead to one place are one feed", () => {
   const [short, old] = ["https://s.example/1", "https://old.example/rss"];
   expect(obstacleTo({ url: short, finalUrl: CLEAN }, [{ url: CLEAN }])).toBe("duplicate");
   expect(obstacleTo({ url: CLEAN }, [{ url: old, finalUrl: CLEAN }])).toBe("duplicate");
-  expect(obstacleTo({ url: short, finalUrl: CLEAN }, [{ url: old, finalUrl: CLEAN }])).toBe("duplicate");
+  expect(obstacleTo({ url: short, finalUrl: CLEAN }, [{ url: old, finalUrl: CLEAN }])).toBe(
+    "duplicate",
+  );
   expect(obstacleTo({ url: short, finalUrl: null }, [{ url: old, finalUrl: null }])).toBeNull();
 });

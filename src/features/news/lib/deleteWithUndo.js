@@ -4,7 +4,11 @@ import { deleteFeed, saveFeed } from "../stores/feedsStore";
 
 function restore(feeds) {
   const obstacle = feeds.map(saveFeed).find(Boolean);
-  if (obstacle) showToast({ key: `feeds.notRestored.${obstacle}`, values: () => ({ feeds: MAX_CUSTOM_FEEDS }) });
+  if (obstacle)
+    showToast({
+      key: `feeds.notRestored.${obstacle}`,
+      values: () => ({ feeds: MAX_CUSTOM_FEEDS }),
+    });
 }
 
 /** Feeds that are deleted while the offer to undo is on show all come back together. */

@@ -6,7 +6,11 @@ const answered = (status, data) => ({ response: { status, data } });
 
 test.each([
   [answered(422, { code: "not_a_feed", cause: "not_a_feed" }), "notFeed", null],
-  [answered(422, { code: "feed_unavailable", cause: "access_refused" }), "notFeed", "access_refused"],
+  [
+    answered(422, { code: "feed_unavailable", cause: "access_refused" }),
+    "notFeed",
+    "access_refused",
+  ],
   [answered(422, { code: "not_a_feed", cause: "from_a_newer_backend" }), "notFeed", null],
   [answered(404, "<html>"), "notFeed", null],
   [answered(429, { code: "too_many_requests" }), "noResponse", "too_many_requests"],

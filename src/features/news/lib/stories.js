@@ -30,5 +30,7 @@ export const isDated = (item, now) => Date.parse(item.publishedAt) <= now;
 export const dateItems = (items, firstSeen, now) =>
   items.flatMap((item) => {
     const at = isDated(item, now) ? Date.parse(item.publishedAt) : firstSeen(item);
-    return now - at > MAX_ARTICLE_AGE_MS ? [] : { ...item, publishedAt: new Date(at).toISOString() };
+    return now - at > MAX_ARTICLE_AGE_MS
+      ? []
+      : { ...item, publishedAt: new Date(at).toISOString() };
   });

@@ -17,8 +17,11 @@ async function noteFirstSeen({ url, undated, cached, now }) {
   const isOpen = await loadRecords([useFirstSeen]);
   const noted = firstSeenIn(feedId);
   const shown = new Map(cached.map((item) => [storyKey(item), Date.parse(item.publishedAt)]));
-  const times = keys.map((key, index) => Math.min(noted[hashes[index]] ?? shown.get(key) ?? now, now));
-  if (isOpen) saveFirstSeen(feedId, Object.fromEntries(hashes.map((hash, index) => [hash, times[index]])));
+  const times = keys.map((key, index) =>
+    Math.min(noted[hashes[index]] ?? shown.get(key) ?? now, now),
+  );
+  if (isOpen)
+    saveFirstSeen(feedId, Object.fromEntries(hashes.map((hash, index) => [hash, times[index]])));
   return (item) => times[undated.indexOf(item)];
 }
 

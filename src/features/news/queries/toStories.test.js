@@ -9,7 +9,12 @@ const iso = (at) => new Date(at).toISOString();
 const item = (title, publishedAt = null) => ({ title, link: "https://site.example/", publishedAt });
 
 async function datesOf(items, now, cached = []) {
-  const stories = await toStories({ url: "https://me:secret@site.example/rss", items, cached, now });
+  const stories = await toStories({
+    url: "https://me:secret@site.example/rss",
+    items,
+    cached,
+    now,
+  });
   return stories.map(({ publishedAt }) => Date.parse(publishedAt));
 }
 

@@ -67,9 +67,20 @@ export default function NewsScreen({ AdSlot }) {
         <IconButton icon="plus" label={t("feeds.manage")} onPress={manageFeeds} />
       </Header>
       <TroubleBar statuses={[status]} />
-      <ChipLine label={t("news.categories")} options={categories} chosen={category} onPress={chooseCategory} />
+      <ChipLine
+        label={t("news.categories")}
+        options={categories}
+        chosen={category}
+        onPress={chooseCategory}
+      />
       {isOwn && activeFeeds.length > 1 && (
-        <ChipLine label={t("news.category.custom")} options={sources} chosen={feedId} onPress={chooseFeed} layout="names" />
+        <ChipLine
+          label={t("news.category.custom")}
+          options={sources}
+          chosen={feedId}
+          onPress={chooseFeed}
+          layout="names"
+        />
       )}
       <ArticleList
         key={`${category} ${feedId}`}

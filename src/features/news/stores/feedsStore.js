@@ -32,7 +32,8 @@ export function saveFeed(feed) {
 }
 
 /** A new feed starts active, as of now. */
-export const addFeed = (feed) => saveFeed(v.parse(customFeed, { ...feed, id: Date.now().toString(36) }));
+export const addFeed = (feed) =>
+  saveFeed(v.parse(customFeed, { ...feed, id: Date.now().toString(36) }));
 
 /** Does nothing for an address that is not one of the reader's feeds. */
 export function updateFeed(url, changes) {

@@ -11,7 +11,9 @@ const MAX_FEEDS = MAX_CUSTOM_FEEDS + CATEGORIES.length * LANGUAGES.length * MAX_
 const feedEntry = v.object({ id: v.string(), times: v.record(v.string(), whole(0, Infinity)) });
 
 /** When each feed's undated stories were first seen. No cache, since it cannot be fetched again. */
-export const useFirstSeen = createRecordStore("firstSeen", { feeds: [salvagedList(feedEntry), []] });
+export const useFirstSeen = createRecordStore("firstSeen", {
+  feeds: [salvagedList(feedEntry), []],
+});
 
 export const firstSeenIn = (id) =>
   useFirstSeen.getState().feeds.find((feed) => feed.id === id)?.times ?? {};

@@ -27,7 +27,11 @@ export function PlaceStep({ ref }) {
   return (
     <View className="gap-3">
       {placeName && (
-        <View role="status" className="flex-row items-center gap-2 rounded-button bg-soft p-gutter">
+        <View
+          testID="setup-place"
+          role="status"
+          className="flex-row items-center gap-2 rounded-button bg-soft p-gutter"
+        >
           <Icon name="check" tone="accent" />
           <Copy variant="heading" className="shrink">
             {placeName}

@@ -68,7 +68,11 @@ export default function ThemeGrid() {
   const rewards = rewardsOf(useConfigQuery().config);
   const baseThemes = THEME_IDS.filter((id) => !rewards.some(({ themeId }) => themeId === id));
   return (
-    <View role="radiogroup" aria-label={t("settings.theme")} className="flex-row flex-wrap justify-center">
+    <View
+      role="radiogroup"
+      aria-label={t("settings.theme")}
+      className="flex-row flex-wrap justify-center"
+    >
       {baseThemes.map((themeId) => (
         <Swatch key={themeId} themeId={themeId} />
       ))}

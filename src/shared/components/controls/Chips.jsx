@@ -28,7 +28,12 @@ export default function Chips({ label, options, chosen, onPress, layout = "wrapp
             onPress={() => onPress(option.value)}
             className={`max-w-full items-center justify-center rounded-chip py-1 ${chip} ${on ? "bg-accentFill" : "bg-fill"}`}
           >
-            <Copy variant="label" tone={on ? "onAccent" : "ink"} numberOfLines={lines} className={text}>
+            <Copy
+              variant="label"
+              tone={on ? "onAccent" : "ink"}
+              numberOfLines={lines}
+              className={text}
+            >
               {option.label}
             </Copy>
           </Touch>
