@@ -4,10 +4,20 @@ import { raiseShield } from "./TapShield";
 // A switch, chip or tab stays where it is and shows its state, so a second tap on it is harmless.
 const ACTIONS = ["button", "link"];
 
-/** Anything that can be tapped: a thumb-sized target that shows the press. */
-export default function Touch({ role = "button", className = "", onPress, disabled, ...rest }) {
+/**
+ * Anything that can be tapped: a thumb-sized target that shows the press. A double tap on a button
+ * counts once, unless it `repeats`, as a stepper does.
+ */
+export default function Touch({
+  role = "button",
+  className = "",
+  onPress,
+  disabled,
+  repeats,
+  ...rest
+}) {
   const press = (event) => {
-    if (ACTIONS.includes(role)) raiseShield(event);
+    if (ACTIONS.includes(role) && !repeats) raiseShield(event);
     onPress?.(event);
   };
   // react-native-web presses only buttons on Space, though these roles promise it too.
