@@ -4,12 +4,11 @@ import { sweepCache } from "../features/briefing/queries/sweepCache";
 import { clearNewsCache } from "../features/news/queries/feedQuery";
 import { recordVisit } from "../features/news/stores/visitStore";
 import { startNotifications } from "../features/notifications/lib/startNotifications";
-import { claimRewards } from "../features/streak/lib/claimRewards";
-import { recordOpen, useStreak } from "../features/streak/stores/streakStore";
-import { followPosition } from "../features/weather/lib/locate";
+import { useStreakUpkeep } from "../features/streak/hooks/useStreakUpkeep";
+import { recordOpen } from "../features/streak/stores/streakStore";
+import { followOnReconnect, followPosition } from "../features/weather/lib/locate";
 import { isInFront, onBackground, onForeground } from "../shared/lib/appState";
 import { watchConnectivity } from "../shared/lib/connectivity";
-import { useConfigQuery } from "../shared/queries/configQuery";
 import { renewPostdated } from "../shared/queries/queryClient";
 import { startClock, tickClock } from "../shared/stores/clockStore";
 import { useSettings } from "../shared/stores/settingsStore";
@@ -40,6 +39,7 @@ function startUpkeep() {
     onBackground(onLeave),
     startClock(),
     watchConnectivity(),
+    followOnReconnect(),
     useSettings.subscribe((now, before) => now.language !== before.language && clearNewsCache()),
     startNotifications({ onTap: showBriefing }),
   ];
@@ -48,11 +48,8 @@ function startUpkeep() {
 
 /** What goes on behind the screens for as long as the app is open. */
 export default function Upkeep() {
-  const { config } = useConfigQuery();
-  const best = useStreak((streak) => streak.best);
-
   useEffect(() => startUpkeep(), []);
-  useEffect(() => void claimRewards(config), [config, best]);
+  useStreakUpkeep();
 
   return null;
 }

@@ -13,11 +13,20 @@ const LIBRARIES = Object.fromEntries(
     "i18next",
     "intl-pluralrules",
     "react",
+    "react/jsx-runtime",
+    "react-test-renderer",
     "valibot",
     "zustand",
     "zustand/middleware",
+    "zustand/react/shallow",
   ].map((name) => [name, jest.requireActual(name)]),
 );
+
+// Nothing is drawn, so elements need no classes.
+const PLAIN_JSX = {
+  "nativewind/jsx-runtime": LIBRARIES["react/jsx-runtime"],
+  "react-native-css-interop/jsx-runtime": LIBRARIES["react/jsx-runtime"],
+};
 
 /** One life of the app's JavaScript: fresh modules, started through the real entry file. */
 export class AppProcess {
@@ -26,6 +35,7 @@ export class AppProcess {
   handler = null;
   lastResponse = null;
   isMounted = false;
+  tree = null;
   isDead = false;
 
   constructor(phone) {
@@ -35,9 +45,11 @@ export class AppProcess {
     jest.resetModules();
     const modules = {
       ...LIBRARIES,
+      ...PLAIN_JSX,
       ...nativeModules(phone, this),
       "../../src/app/App": () => null,
-      "../../src/shared/lib/api": backend,
+      "../../src/shared/lib/api": { ...backend, getRecord: (...values) => this.request(values) },
+      "../../src/shared/styles/fonts": { loadFonts() {} },
     };
     for (const [name, module] of Object.entries(modules)) jest.doMock(name, () => module);
     for (const [path, make] of Object.entries(phone.replaced)) {
@@ -49,6 +61,29 @@ export class AppProcess {
   /** A module of this process, by its path under src/. */
   load(path) {
     return require(`../../src/${path}`);
+  }
+
+  /** Starts the app's root, unless it has been started. */
+  async mount() {
+    if (this.isMounted) return;
+    this.isMounted = true;
+    this.tree = await require("./simulatedRoot").mountApp();
+  }
+
+  end() {
+    this.isDead = true;
+    this.tree?.unmount();
+    // The query library's own state is shared with the next process.
+    LIBRARIES["@tanstack/react-query"].focusManager.setFocused(undefined);
+  }
+
+  /** A call to the backend. One that is open when the network is cut hears nothing more. */
+  async request(values) {
+    if (this.isDead) return NEVER;
+    if (this.phone.isCutOff) throw new Error("Network Error");
+    const answer = backend.getRecord(...values);
+    await answer.catch(() => {});
+    return this.isDead || this.phone.isCutOff ? NEVER : answer;
   }
 
   /** Functions that cross to the native side: they are logged, and can be the process's last. */

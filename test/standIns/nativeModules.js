@@ -60,6 +60,22 @@ function asyncStorage(phone, app) {
   });
 }
 
+function location(phone, app) {
+  const fix = () =>
+    phone.position && {
+      coords: { latitude: phone.position.lat, longitude: phone.position.lon },
+      timestamp: Date.now(),
+    };
+  return {
+    Accuracy: {},
+    ...app.native({
+      getForegroundPermissionsAsync: () => ({ status: "granted" }),
+      getCurrentPositionAsync: fix,
+      getLastKnownPositionAsync: fix,
+    }),
+  };
+}
+
 /** What each native package is to one process, `app`, of the app on a simulated `phone`. */
 export const nativeModules = (phone, app) => ({
   "expo-notifications": notifications(phone, app),
@@ -75,10 +91,23 @@ export const nativeModules = (phone, app) => ({
       unregisterTaskAsync: () => void (phone.task = null),
     }),
   },
-  "expo-location": app.native({
-    getCurrentPositionAsync: () => null,
-    getLastKnownPositionAsync: () => null,
-  }),
+  "expo-location": location(phone, app),
+  "expo-constants": { expoConfig: { android: { package: "app.example" } } },
+  "expo-intent-launcher": {
+    ActivityAction: {
+      REQUEST_SCHEDULE_EXACT_ALARM: "android.settings.REQUEST_SCHEDULE_EXACT_ALARM",
+    },
+    ...app.native({
+      startActivityAsync: (action, { data }) => void (phone.intent = { action, data }),
+    }),
+  },
+  "@react-native-community/netinfo": { configure() {}, addEventListener: () => () => {} },
+  "@react-navigation/native": {
+    createNavigationContainerRef: () => ({
+      isReady: () => true,
+      navigate: (...route) => phone.navigations.push(route),
+    }),
+  },
   "expo-localization": {
     getLocales: () => [{ languageCode: "en" }],
     getCalendars: () => [{ uses24hourClock: true }],
@@ -86,7 +115,12 @@ export const nativeModules = (phone, app) => ({
   expo: { registerRootComponent() {} },
   "react-native": {
     Platform: { OS: phone.platform, Version: 34 },
-    AppState: { addEventListener: (_event, listener) => app.listen("state", listener) },
-    Linking: app.native({ openSettings() {}, sendIntent() {} }),
+    AppState: {
+      get currentState() {
+        return phone.isInFront ? "active" : "background";
+      },
+      addEventListener: (_event, listener) => app.listen("state", listener),
+    },
+    Linking: app.native({ openSettings() {} }),
   },
 });

@@ -1,12 +1,14 @@
-import { DAY, HOUR, MINUTE } from "../../contract/time";
-import { buildSnapshot } from "../builders";
-import { setBackend } from "./fixedBackend";
+import { DAY, HOUR, MINUTE, SECOND } from "../../contract/time";
+import { MarkedBackend } from "./markedBackend";
 import { formatWall, instantIn, parseWall, wallIn } from "./timeZones";
 
 const PROMISED_DAYS = 60;
-// Each temperature is this plus five times its fetch's number, which survives conversion to °F.
-const FIRST_CELSIUS = 100_000;
+// The marked backend's forecast ends with its fourth day.
+const SURELY_COVERED_MS = 40 * HOUR;
 
+const FIRING_MS = 3 * SECOND;
+
+const isEvening = (id) => id.startsWith("evening");
 const dateIn = (zone, at) => formatWall(wallIn(zone, at)).slice(0, 10);
 
 /**
@@ -14,7 +16,7 @@ const dateIn = (zone, at) => formatWall(wallIn(zone, at)).slice(0, 10);
  * chose and did, what the backend served and when, and what was shown. Each excuse is a limit there.
  */
 export class PromiseWatch {
-  fetches = [];
+  backend = new MarkedBackend(() => this.realNow);
   /** Each time the clock reached the reader's chosen time. */
   owed = [];
   /** Why the schedule is out of date until the app next runs, by what it takes to mend it. */
@@ -25,6 +27,7 @@ export class PromiseWatch {
   constructor(phone, settings) {
     this.phone = phone;
     this.settings = settings;
+    this.places = [{ place: settings.manualPlace, from: -Infinity }];
     this.countedTo = Date.now();
   }
 
@@ -32,42 +35,52 @@ export class PromiseWatch {
     return Date.now() - this.phone.os.clockError;
   }
 
-  /** A backend whose every figure tells which fetch it came from. `down` lists routes that fail. */
-  serve(down = []) {
-    const note = (route) => this.fetches.push({ route, at: Date.now(), realAt: this.realNow });
-    const fetchedAt = () => new Date().toISOString();
-    const answers = {
-      weather() {
-        const tempC = FIRST_CELSIUS + 5 * note("weather");
-        return buildSnapshot({ now: Date.now(), hour: () => ({ tempC }) });
-      },
-      quotes: () => [
-        { symbol: "BTC", priceUsd: 1, change24hPct: note("quotes"), fetchedAt: fetchedAt() },
-      ],
-      feed(url) {
-        const link = `${url}#${note("feed")}`;
-        return { title: "", items: [{ title: "", link, publishedAt: fetchedAt() }] };
-      },
-    };
-    const behaviour = ([route, answer]) => [
-      route,
-      down.includes(route) ? { fail: 404 } : { answer },
-    ];
-    setBackend(Object.fromEntries(Object.entries(answers).map(behaviour)));
-  }
-
-  /** The reader's chosen times after `from`, for the next `days`. */
+  /** The reader's chosen times after `from`, for the next `days`, in order. */
   chosenTimes(from, days) {
     const { notifyEnabled, notifyTime, notifyDays, weekendTime } = this.settings;
+    const { eveningEnabled, eveningTime } = this.settings;
     const { zone } = this.phone.os;
     const midnight = parseWall(`${dateIn(zone, from)} 00:00`);
     return Array.from({ length: notifyEnabled ? days + 2 : 0 }, (_, index) => {
       const day = new Date(midnight + index * DAY);
       const date = day.toISOString().slice(0, 10);
-      const time = (day.getUTCDay() % 6 === 0 && weekendTime) || notifyTime;
-      const at = instantIn(zone, parseWall(`${date} ${time}`));
-      return notifyDays.includes(day.getUTCDay()) && at > from ? { date, time, at } : [];
-    }).flat();
+      const weekday = day.getUTCDay();
+      const due = (name, time) => ({
+        id: `${name}-${date}`,
+        date,
+        at: instantIn(zone, parseWall(`${date} ${time}`)),
+      });
+      return [
+        notifyDays.includes(weekday) &&
+          due("briefing", (weekday % 6 === 0 && weekendTime) || notifyTime),
+        eveningEnabled && notifyDays.includes((weekday + 1) % 7) && due("evening", eveningTime),
+      ];
+    })
+      .flat()
+      .filter((due) => due && due.at > from)
+      .sort((a, b) => a.at - b.at);
+  }
+
+  /** The reader has just changed these settings. */
+  choose(changes) {
+    const has = (...fields) => fields.some((field) => field in changes);
+    this.settings = { ...this.settings, ...changes };
+    if (has("notifyTime", "weekendTime", "eveningTime")) this.upset("newTime");
+    if (has("notifyDays", "notifyEnabled", "eveningEnabled")) this.upset("newDays");
+    if (has("manualPlace")) this.places.push({ place: changes.manualPlace, from: this.realNow });
+    if (has("manualPlace", "widgets")) this.upset("newSource");
+  }
+
+  /** Whether the phone surely holds a forecast of the day after `at`, for the reader's place. */
+  hasForecastFor(at) {
+    const fetch = this.backend.fetches.findLast(
+      (each) => each.route === "weather" && each.at < at - FIRING_MS,
+    );
+    return (
+      this.settings.widgets.weather &&
+      at - fetch?.at < SURELY_COVERED_MS &&
+      !this.wasUpset(["newSource", "clock"], fetch.realAt, this.realNow)
+    );
   }
 
   /** Notes what has fallen due since the last call. Call it before anything changes. */
@@ -79,7 +92,8 @@ export class PromiseWatch {
       if (due.at > Date.now()) break;
       const excuse =
         this.unmended.launch ?? this.unmended.run ?? (due.date > lastPromised ? "expired" : null);
-      this.owed.push({ ...due, realAt: due.at - os.clockError, excuse });
+      const isCovered = this.hasForecastFor(due.at);
+      this.owed.push({ ...due, realAt: due.at - os.clockError, excuse, isCovered });
     }
     this.countedTo = Date.now();
   }
@@ -106,33 +120,12 @@ export class PromiseWatch {
     );
   }
 
-  /** Whether a delivery holds a figure that was fetched too long before it. */
-  isStale({ body, at, realAt }, lateness) {
-    const isOld = (fetch, limit) =>
-      Math.min(Math.abs(at - fetch.at), realAt - fetch.realAt) > limit + lateness;
-    const digits = (pattern) => Number(pattern.exec(body)?.[1].replace(/\D/g, ""));
-    const degrees = digits(/([\d,\u00a0]+)°/);
-    const celsius = degrees > 1.8 * FIRST_CELSIUS ? Math.round((degrees - 32) / 1.8) : degrees;
-    const weather = this.fetches[(celsius - FIRST_CELSIUS) / 5 - 1];
-    const quote = this.fetches[digits(/BTC \+([\d,\u00a0]+)[.,]0%/) - 1];
-    const hasFreshFeed = () =>
-      this.fetches.some(
-        (each) => each.route === "feed" && each.realAt <= realAt && !isOld(each, 90 * MINUTE),
-      );
-    return (
-      (body.includes("°") && isOld(weather, 8 * HOUR)) ||
-      (body.includes("BTC") && isOld(quote, 90 * MINUTE)) ||
-      (/stor|новост/.test(body) && !hasFreshFeed())
-    );
-  }
-
   /** Lists of breaches, and counts that show how much was really judged. */
   verdict() {
     const { delivered, os } = this.phone;
     const lateness = os.isAndroid && !os.allowsExactAlarms ? os.inexactDelay : 0;
-    const dateOf = ({ data, when }) => data?.date ?? when.slice(0, 10);
-    const isOnTime = (due, { realAt }) =>
-      realAt >= due.realAt && realAt <= due.realAt + lateness + MINUTE;
+    const isOnTime = (due, { id, realAt }) =>
+      id === due.id && realAt >= due.realAt && realAt <= due.realAt + lateness + MINUTE;
     const isMoved = ({ realAt }) =>
       this.wasUpset(["travel", "clock"], realAt - 2 * DAY, realAt + 2 * DAY);
 
@@ -141,15 +134,17 @@ export class PromiseWatch {
         .slice(0, index)
         .some(
           (first) =>
-            dateOf(first) === dateOf(second) &&
+            first.id === second.id &&
             !this.wasUpset(["newTime"], first.realAt - lateness - MINUTE, second.realAt) &&
             !this.wasUpset(["newDate"], first.realAt, second.realAt),
         ),
     );
 
     const judged = this.owed.filter(
-      ({ excuse, realAt }) =>
+      ({ id, excuse, realAt, isCovered }) =>
         !excuse &&
+        (!isEvening(id) ||
+          (isCovered && !this.wasUpset(["newSource"], realAt, realAt + lateness))) &&
         realAt < this.realNow - lateness &&
         !this.wasUpset(
           ["off", "stopped", "newTime", "newDays"],
@@ -163,9 +158,7 @@ export class PromiseWatch {
     // Around a journey or a reset clock, a day's one delivery may keep the old time.
     const missed = judged.filter(
       (due) =>
-        !delivered.some(
-          (each) => isOnTime(due, each) || (isMoved(due) && dateOf(each) === due.date),
-        ),
+        !delivered.some((each) => isOnTime(due, each) || (isMoved(due) && each.id === due.id)),
     );
 
     const isAstray = this.owed.filter(({ excuse }) => ["travel", "clock"].includes(excuse));
@@ -173,16 +166,32 @@ export class PromiseWatch {
       (each) =>
         !this.owed.some((due) => isOnTime(due, each)) &&
         !isMoved(each) &&
-        !isAstray.some(({ date }) => date === dateOf(each)),
+        !isAstray.some(({ id }) => id === each.id),
     );
+
+    const dressed = delivered.filter((each) => this.backend.namesOutfit(each));
+    const misfits = dressed.filter((each) => {
+      const at = each.at + (isEvening(each.id) ? DAY : 0);
+      // A text is of its own date, which a journey or a reset clock puts up to a day from the place's.
+      const instants = isMoved(each) ? [at - DAY, at, at + DAY] : [at - lateness - MINUTE, at];
+      // One that is already firing cannot be called back.
+      const placesThen = [each.realAt - FIRING_MS, each.realAt].map(
+        (realAt) => this.places.findLast(({ from }) => from <= realAt).place,
+      );
+      return !placesThen.some((place) => this.backend.fits(each, place, instants));
+    });
 
     return {
       duplicates,
       missed,
       unasked,
-      stale: delivered.filter((each) => this.isStale(each, lateness)),
-      owed: this.owed.length,
+      stale: delivered.filter((each) => this.backend.isStale(each, lateness)),
+      misfits,
+      owed: this.owed.filter(({ id, isCovered }) => !isEvening(id) || isCovered).length,
       judged: judged.length,
+      delivered: delivered.length,
+      evenings: delivered.filter(({ id }) => isEvening(id)).length,
+      withOutfit: dressed.length,
       withFigures: delivered.filter(({ body }) => /\d/.test(body)).length,
     };
   }

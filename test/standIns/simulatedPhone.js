@@ -11,12 +11,24 @@ export const PLATFORM = Platform.OS;
 
 export const BERLIN = { name: "Berlin", lat: 52.52, lon: 13.41 };
 
-const STEP_MS = SECOND / 2;
-const IOS_TASK_BUDGET_MS = 30 * SECOND;
+// Android 15 cuts a background run's network after a few seconds, and 14 freezes its process.
+const BACKGROUND_RULES = {
+  ios: { networkMs: Infinity, runMs: 30 * SECOND },
+  android: { networkMs: 4 * SECOND, runMs: 10 * SECOND },
+};
+
+const STEP_MS = 50;
 const RealDate = Date;
 const { getTimezoneOffset } = RealDate.prototype;
 
+let latestPhone = null;
+
+// React runs as it does in the app, not step by step under `act`.
+beforeEach(() => (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
+
 afterEach(() => {
+  latestPhone?.kill();
+  latestPhone = null;
   jest.useRealTimers();
   Object.assign(RealDate.prototype, { getTimezoneOffset });
 });
@@ -33,12 +45,20 @@ export class SimulatedPhone {
   app = null;
   isInFront = false;
   isForceStopped = false;
-  taps = 0;
+  mountsInBackground = PLATFORM === "ios";
+  networkEndsAt = Infinity;
+  /** What the GPS answers: `{lat, lon}`, or null for no fix. */
+  position = null;
+  /** Where the app has navigated to, and the last system page that it opened. */
+  navigations = [];
+  intent = null;
   /** The name of every native call, and a hook that runs before each. */
   calls = [];
   beforeCall = null;
 
   constructor({ at = "2027-03-03 05:00", zone = "Europe/Berlin", settings, replaced = {} } = {}) {
+    latestPhone?.kill();
+    latestPhone = this;
     jest.useFakeTimers({ now: instantIn(zone, parseWall(at)) });
     setBackend();
     this.replaced = replaced;
@@ -58,11 +78,16 @@ export class SimulatedPhone {
     return this.os.delivered;
   }
 
+  get isCutOff() {
+    return Date.now() >= this.networkEndsAt;
+  }
+
   /** When each notification came. */
   get times() {
     return this.delivered.map(({ when }) => when);
   }
 
+  /** Stores a record as the first release did. */
   save(name, state) {
     this.storage.set(`record:${name}`, JSON.stringify({ version: 1, state }));
   }
@@ -96,68 +121,56 @@ export class SimulatedPhone {
     return this.os.runUntil(instantIn(this.os.zone, parseWall(time)));
   }
 
-  /** Starts or resumes the app, doing what its root and its Briefing screen do. */
+  /** The reader starts or resumes the app, and looks at it for a second. */
   async open() {
-    const { loadSavedBriefing } = this.load("features/briefing/queries/savedBriefing");
-    const { app } = this;
+    const wasInFront = this.isInFront;
     this.isInFront = true;
     this.isForceStopped = false;
+    const app = (this.app ??= new AppProcess(this));
     this.os.askApp = async (request) =>
       (await app.handler?.handleNotification({ request }))?.shouldShowBanner;
-    loadSavedBriefing().then(() => {
-      this.recordVisit();
-      if (app.isMounted) app.emit("state", "active");
-      else {
-        const { startNotifications } = this.load("features/notifications/lib/startNotifications");
-        app.stop = startNotifications({ onTap: () => (this.taps += 1) });
-      }
-      app.isMounted = true;
-      this.showBriefing();
-    });
+    if (!wasInFront) app.emit("state", "active");
+    app.mount();
     await this.run();
-  }
-
-  recordVisit() {
-    this.load("features/news/stores/visitStore").recordVisit(Date.now());
-  }
-
-  showBriefing() {
-    const { queryClient } = this.load("shared/queries/queryClient");
-    const { currentQueries } = this.load("features/briefing/queries/savedBriefing");
-    Object.values(currentQueries())
-      .flat()
-      .forEach((query) => queryClient.prefetchQuery(query));
   }
 
   /** The app is suspended as soon as it has answered: its timers do not run. */
   async leave() {
-    if (this.app) this.recordVisit();
     this.isInFront = false;
     this.os.askApp = null;
     this.app?.emit("state", "background");
     await setImmediate();
   }
 
-  /** Opens the app, makes any `changes` to the settings, and leaves. */
+  /** Sets each field in the record that has it. `widgets` is the whole record of that name. */
+  change({ widgets, ...fields }) {
+    const { SCREEN_RECORDS } = this.load("app/records");
+    for (const [field, value] of Object.entries({ ...widgets, ...fields })) {
+      SCREEN_RECORDS.find((record) => field in record.getState()).setState({ [field]: value });
+    }
+  }
+
+  /** Opens the app, makes any `changes` to the settings, and leaves at once. */
   async visit(changes) {
     await this.open();
-    if (changes) {
-      this.load("shared/stores/settingsStore").changeSettings(changes);
-      this.showBriefing();
-    }
+    if (changes) this.change(changes);
     await this.leave();
   }
 
   /** Gives `{result, tookMs}`, or null if the system would not run the task. */
   async runInBackground() {
     if (!this.task || this.isInFront || this.isForceStopped) return null;
-    this.app ??= new AppProcess(this);
+    const app = (this.app ??= new AppProcess(this));
+    const { networkMs, runMs } = BACKGROUND_RULES[PLATFORM];
     const start = Date.now();
+    this.networkEndsAt = start + networkMs;
     let result;
-    this.app.tasks
+    if (this.mountsInBackground) app.mount();
+    app.tasks
       .get(this.task.name)()
       .then((answer) => (result = answer));
-    await this.run(IOS_TASK_BUDGET_MS, () => result !== undefined || !this.app);
+    await this.run(runMs, () => result !== undefined || !this.app);
+    this.networkEndsAt = Infinity;
     return { result, tookMs: Date.now() - start };
   }
 
@@ -172,7 +185,7 @@ export class SimulatedPhone {
 
   /** The system ends the process, as it may at any time. */
   kill() {
-    if (this.app) this.app.isDead = true;
+    this.app?.end();
     this.app = null;
     this.isInFront = false;
     this.os.askApp = null;

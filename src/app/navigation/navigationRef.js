@@ -1,4 +1,5 @@
 import { createNavigationContainerRef } from "@react-navigation/native";
+import { closeSheets } from "../../shared/hooks/useSheet";
 import { useSettings } from "../../shared/stores/settingsStore";
 
 export const navigationRef = createNavigationContainerRef();
@@ -6,6 +7,7 @@ export const navigationRef = createNavigationContainerRef();
 /** Before navigation is ready there is nothing to do: the app starts on the Briefing. */
 export function showBriefing() {
   if (navigationRef.isReady() && useSettings.getState().onboarded) {
+    closeSheets();
     navigationRef.navigate("Tabs", { screen: "Briefing" }, { pop: true });
   }
 }

@@ -1,41 +1,33 @@
-import { startTransition, useEffect, useReducer } from "react";
-import { Image, View } from "react-native";
-import Copy from "../../../shared/components/basics/Copy";
+import Section from "../../../shared/components/layout/Section";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
-import { useNow } from "../../../shared/stores/clockStore";
-import { watchInputs } from "../../briefing/queries/savedBriefing";
-import { textAt } from "../lib/wording/currentText";
+import { usePreview } from "../hooks/usePreview";
+import { useDueWords } from "../hooks/useUpcoming";
+import Banner from "./Banner";
 
-const APP_ICON = require("../../../shared/assets/images/favicon.png");
-
-/** The notification as it would read if it came now. */
-export default function Preview() {
-  const locale = useLocale();
-  const { t } = locale;
-  const [, rerender] = useReducer((count) => count + 1, 0);
-  useEffect(() => watchInputs(() => startTransition(rerender)), []);
-  const { title, body } = textAt(useNow(), locale);
-
+function TitledBanner({ label, wall, text: { title, body }, testID }) {
   return (
-    <View className="gap-2">
-      <View
-        role="group"
-        aria-label={t("notifications.preview")}
-        testID="notification-preview"
-        className="gap-1 rounded-card bg-fill p-gutter"
-      >
-        <View className="flex-row items-center gap-2">
-          <Image source={APP_ICON} aria-hidden style={{ width: 20, height: 20, borderRadius: 5 }} />
-          <Copy variant="caption" tone="muted" className="shrink">
-            {t("notifications.sender")}
-          </Copy>
-        </View>
-        <Copy variant="heading">{title}</Copy>
-        <Copy variant="small">{body}</Copy>
-      </View>
-      <Copy variant="small" tone="muted">
-        {t("notifications.previewHint")}
-      </Copy>
-    </View>
+    <Section title={label}>
+      <Banner {...{ label, wall, title, body, testID }} />
+    </Section>
+  );
+}
+
+/** The next morning's `entry` as it stands scheduled, and as a refresh would enrich it. */
+export default function Preview({ entry }) {
+  const { t } = useLocale();
+  const due = useDueWords(entry);
+  const refreshed = usePreview(entry);
+  return (
+    <>
+      <TitledBanner label={due} wall={entry.wall} text={entry} testID="notification-preview" />
+      {refreshed && (
+        <TitledBanner
+          label={t("notifications.refreshed")}
+          wall={entry.wall}
+          text={refreshed}
+          testID="notification-refreshed"
+        />
+      )}
+    </>
   );
 }

@@ -1,14 +1,17 @@
 import { dateOf, deviceWall } from "../../../shared/lib/wallClock";
 import { showToast } from "../../../shared/stores/toastStore";
-import { currentLocale, textAt } from "./wording/currentText";
+import { currentWriter } from "./currentText";
 import { notifier } from "./device/notifier";
+import { followPermission } from "./device/permission";
 
-/** Delivers the present text at once, beside the schedule, which it leaves as it is. */
+/** Delivers the present briefing at once, beside the schedule, which it leaves as it is. */
 export async function sendTest() {
-  const at = Date.now();
-  const { title, body } = textAt(at, currentLocale());
   try {
-    await notifier.show({ id: "test", date: dateOf(deviceWall(at)), at }, { title, body });
+    // The system would take it and show nothing. The hint that replaces the button says why.
+    if (!(await followPermission())) return;
+    const at = Date.now();
+    const delivery = { id: "test", date: dateOf(deviceWall(at)), at };
+    await notifier.show(delivery, currentWriter(deviceWall).textFor(delivery, { isNext: true }));
     showToast({ key: "notifications.testSent" });
   } catch {
     showToast({ key: "notifications.testFailed" });

@@ -1,20 +1,25 @@
 import { onBackground, onForeground } from "../../../shared/lib/appState";
+import { dateOf, deviceWall } from "../../../shared/lib/wallClock";
 import { useSettings } from "../../../shared/stores/settingsStore";
 import { watchInputs } from "../../briefing/queries/savedBriefing";
-import { useSchedule } from "../stores/scheduleStore";
+import { isNotifying, useSchedule } from "../stores/scheduleStore";
 import { setBackgroundRuns } from "./device/backgroundTask";
 import { notifier } from "./device/notifier";
-import { REARM, syncSchedule } from "./planning/syncSchedule";
+import { isEvening } from "./planning/slots";
+import { REARM, syncSchedule } from "./syncSchedule";
 
 // Lets the first screen draw, and a burst of changes end, before the system is spoken to.
 const SETTLE_MS = 300;
 
-const isOn = () => useSettings.getState().onboarded && useSchedule.getState().notifyEnabled;
+/** Past midnight, the evening's "tomorrow" has become today. */
+const dayToldOf = (entry) =>
+  isEvening(entry) && entry.date === dateOf(deviceWall(Date.now())) ? "tomorrow" : "today";
 
 function followSwitch() {
   let latest = Promise.resolve();
-  // Where there are no background runs, as in Expo Go, the plain notification still comes.
-  const apply = () => (latest = latest.then(() => setBackgroundRuns(isOn())).catch(() => {}));
+  // Where there are no background runs, as in Expo Go, the notification still comes.
+  const apply = () =>
+    (latest = latest.then(() => setBackgroundRuns(isNotifying())).catch(() => {}));
   apply();
   return [useSettings, useSchedule].map((store) => store.subscribe(apply));
 }
@@ -38,13 +43,20 @@ function followChanges() {
   ];
 }
 
-/** Keeps the schedule right, and answers taps, for as long as the app is open. */
+/**
+ * Keeps the schedule right for as long as the app is open. `onTap` is given the day that a tapped
+ * notification told of: "today" or "tomorrow".
+ */
 export function startNotifications({ onTap }) {
   let stops = [];
   const stop = () => stops.forEach((each) => each());
   const begin = () => {
     stop();
-    stops = [notifier.onTap(onTap), ...followSwitch(), ...followChanges()];
+    stops = [
+      notifier.onTap((entry) => onTap(dayToldOf(entry))),
+      ...followSwitch(),
+      ...followChanges(),
+    ];
   };
   const timer = setTimeout(begin, SETTLE_MS);
   stops = [() => clearTimeout(timer), onBackground(begin)];

@@ -1,6 +1,6 @@
 /**
- * The Notifier interface, kept in memory. A `time` is `{id, date, time, wall, at, isPinned}`, a
- * `text` is `{title, body}`, and an entry is the two merged. Nothing fires until `fire` is called.
+ * The Notifier interface, kept in memory. A `delivery` says when (see planning/slots.js), a `text`
+ * is `{title, body}`, and an entry is the two merged. Nothing fires until `fire` is called.
  */
 export function createMemoryNotifier({ permission = "granted" } = {}) {
   const scheduled = new Map();
@@ -15,13 +15,13 @@ export function createMemoryNotifier({ permission = "granted" } = {}) {
     followsZone: false,
 
     /** Replaces the entry with the same id. */
-    async schedule(time, text) {
-      scheduled.set(time.id, { ...time, ...text });
+    async schedule(delivery, text) {
+      scheduled.set(delivery.id, { ...delivery, ...text });
     },
 
     /** Delivers at once. */
-    async show(time, text) {
-      tray.set(time.id, { ...time, ...text });
+    async show(delivery, text) {
+      tray.set(delivery.id, { ...delivery, ...text });
     },
 
     /** One entry, or without an id all of them. */
@@ -44,6 +44,7 @@ export function createMemoryNotifier({ permission = "granted" } = {}) {
     /** When the system's own clock next reads `wall`, or null if it has no view of its own. */
     nextInstantOf: async () => null,
 
+    /** The listener is given the entry. */
     onTap(listener) {
       tapListeners.add(listener);
       return () => tapListeners.delete(listener);
@@ -63,6 +64,6 @@ export function createMemoryNotifier({ permission = "granted" } = {}) {
 
     nextDueAt: () => Math.min(...[...scheduled.values()].map((entry) => entry.at)),
 
-    tap: () => tapListeners.forEach((listener) => listener()),
+    tap: (entry) => tapListeners.forEach((listener) => listener(entry)),
   };
 }

@@ -62,9 +62,9 @@ export const notifier = {
 
   followsZone: !isAndroid,
 
-  schedule: (time, text) => send(time, text, triggerFor(time)),
+  schedule: (delivery, text) => send(delivery, text, triggerFor(delivery)),
 
-  show: (time, text) => send(time, text, isAndroid ? { channelId: CHANNEL } : null),
+  show: (delivery, text) => send(delivery, text, isAndroid ? { channelId: CHANNEL } : null),
 
   cancel: (id) =>
     id === undefined
@@ -93,13 +93,14 @@ export const notifier = {
     Notifications.getNextTriggerDateAsync({ type: "yearly", ...wallParts(wall) }),
 
   onTap(listener) {
-    const answer = () => {
+    const answer = ({ notification }) => {
       Notifications.clearLastNotificationResponse();
-      listener();
+      listener(entryOf(notification.request));
     };
     const subscription = Notifications.addNotificationResponseReceivedListener(answer);
     // The tap that started the app came before anything could listen.
-    if (Notifications.getLastNotificationResponse()) answer();
+    const first = Notifications.getLastNotificationResponse();
+    if (first) answer(first);
     return () => subscription.remove();
   },
 };

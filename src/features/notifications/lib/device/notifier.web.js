@@ -10,7 +10,8 @@ const memory = createMemoryNotifier();
 const banners = new Map();
 let timer;
 
-async function display({ id }, { title, body }) {
+async function display(delivery, { title, body }) {
+  const { id } = delivery;
   // The tag makes several open tabs show one notification between them.
   const options = { body, tag: id, icon: document.querySelector("link[rel=icon]")?.href };
   banners.get(id)?.close();
@@ -19,7 +20,7 @@ async function display({ id }, { title, body }) {
     banner.onclick = () => {
       window.focus();
       banner.close();
-      memory.tap();
+      memory.tap(delivery);
     };
     banners.set(id, banner);
   } catch {
@@ -47,9 +48,9 @@ function deliverDue() {
 export const notifier = {
   ...memory,
 
-  schedule: (time, text) => memory.schedule(time, text).then(waitForNext),
+  schedule: (delivery, text) => memory.schedule(delivery, text).then(waitForNext),
 
-  show: (time, text) => memory.show(time, text).then(() => display(time, text)),
+  show: (delivery, text) => memory.show(delivery, text).then(() => display(delivery, text)),
 
   async permission({ ask } = {}) {
     if (!globalThis.Notification || !globalThis.isSecureContext) return "unsupported";

@@ -1,6 +1,6 @@
 import { changeSchedule, useSchedule } from "../../stores/scheduleStore";
 import { useStatus } from "../../stores/statusStore";
-import { currentLocale } from "../wording/currentText";
+import { currentLocale } from "../currentText";
 import { notifier } from "./notifier";
 
 export async function isPermitted({ ask = false } = {}) {
@@ -10,12 +10,14 @@ export async function isPermitted({ ask = false } = {}) {
   return permission === "granted";
 }
 
-/** Turns the switch off if the permission is gone. */
+/** Turns the switch off if the permission is gone. Resolves to whether it is still there. */
 export async function followPermission() {
-  if (!(await isPermitted()) && useSchedule.getState().notifyEnabled) {
-    // Android reads as denied until its prompt is answered.
-    if (!useStatus.getState().isAsking) changeSchedule({ notifyEnabled: false });
+  if (await isPermitted()) return true;
+  // Android reads as denied until its prompt is answered.
+  if (useSchedule.getState().notifyEnabled && !useStatus.getState().isAsking) {
+    changeSchedule({ notifyEnabled: false });
   }
+  return false;
 }
 
 /** Prompts if the system still allows it, and sets the switch to the answer. */

@@ -1,8 +1,10 @@
+import Constants from "expo-constants";
+import { ActivityAction, startActivityAsync } from "expo-intent-launcher";
 import { Linking, Platform } from "react-native";
 import { onForeground } from "../../../../shared/lib/appState";
 import { changeSchedule } from "../../stores/scheduleStore";
 import { isPermitted } from "./permission";
-import { REARM, syncSchedule } from "../planning/syncSchedule";
+import { REARM, syncSchedule } from "../syncSchedule";
 
 const ANDROID_12 = 31;
 
@@ -25,7 +27,9 @@ export function openNotificationSettings() {
 /** The answer cannot be read, and alarms that are already set keep their old precision. */
 export function openExactAlarmSetting() {
   onceBack(() => syncSchedule(REARM.all));
-  return Linking.sendIntent("android.settings.REQUEST_SCHEDULE_EXACT_ALARM").catch(() =>
+  // Without the app's address, the system lists every app.
+  const data = `package:${Constants.expoConfig.android.package}`;
+  return startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, { data }).catch(() =>
     Linking.openSettings(),
   );
 }

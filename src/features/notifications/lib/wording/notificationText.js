@@ -1,6 +1,6 @@
 import { capitalise } from "../../../../shared/i18n/createLocale";
-import { findingTime, outfitHeadline } from "../../../outfit/lib/describeOutfit";
-import { conditionWords } from "../../../weather/lib/describeWeather";
+import { findingTime, listOutfit, outfitHeadline } from "../../../outfit/lib/describeOutfit";
+import { conditionWords } from "../../../weather/lib/words";
 
 /** About what a locked phone shows of a line. */
 export const LINE_LENGTH = 40;
@@ -35,14 +35,28 @@ function outfitTitle(advice, locale) {
 const weatherPart = ({ current }, { temp, language }) =>
   [temp(current.tempC), conditionWords(current, language)].filter(Boolean).join(", ");
 
-export const plainText = ({ t }) => ({
+function inWords(advice, locale, { place, daysAgo, weekday }) {
+  const { t } = locale;
+  const day = ["today", "yesterday"][daysAgo] ?? weekday;
+  const forecast = t(`notifications.forecastOf.${day}`);
+  return t("notifications.inWords", { place, forecast, outfit: listOutfit(advice, locale) });
+}
+
+export function eveningText({ advice }, locale, origin) {
+  if (!advice?.tomorrow) return null;
+  const title = locale.t("notifications.tomorrow", { outfit: listOutfit(advice.tomorrow, locale) });
+  return { title, body: origin ? inWords(advice.tomorrow, locale, origin) : "", hasFigures: false };
+}
+
+export const plainText = ({ t }, { isLast } = {}) => ({
   title: t("notifications.ready"),
-  body: t("notifications.tapToOpen"),
+  body: t(isLast ? "notifications.lastOne" : "notifications.tapToOpen"),
   hasFigures: false,
 });
 
 /** A briefing as `{title, body, hasFigures}`. */
-export function notificationText({ reading, advice, movers, headlines, newStories }, locale) {
+export function morningText({ reading, advice, movers, headlines, newStories }, locale, origin) {
+  if (origin && advice) return { ...plainText(locale), body: inWords(advice, locale, origin) };
   const { t, change } = locale;
   const [mover] = movers;
   const figures = line(

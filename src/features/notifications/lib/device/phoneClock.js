@@ -1,9 +1,9 @@
 import { DAY, HOUR, MINUTE } from "../../../../../contract/time";
 import { deviceOffset, deviceWall, startOfDay } from "../../../../shared/lib/wallClock";
-import { notifier } from "../device/notifier";
-import { WIDEST_OFFSET_MS } from "./slots";
+import { notifier } from "./notifier";
+import { WIDEST_OFFSET_MS } from "../planning/slots";
 
-// A clock has `wallOf(at)`, and `place(slot)`, which gives a slot its instant.
+// A clock has `wallOf(at)`, and `deliveryOf(slot)`, which gives a slot its instant.
 
 // Noon on these days is still ahead in every zone. The far one tells apart zones that agree today.
 const PROBE_DAYS = [2, 58];
@@ -16,16 +16,17 @@ function instantOf(wall) {
 
 const engineClock = {
   wallOf: deviceWall,
-  place(slot) {
+  deliveryOf(slot) {
     const at = instantOf(slot.wall);
+    const wall = deviceWall(at);
     // A wall time that never comes might never fire.
-    return { ...slot, at, isPinned: deviceWall(at) !== slot.wall };
+    return { ...slot, wall, at, isPinned: wall !== slot.wall };
   },
 };
 
 const systemClock = (offset) => ({
   wallOf: (at) => at + offset,
-  async place(slot) {
+  async deliveryOf(slot) {
     const next = await notifier.nextInstantOf(slot.wall);
     // For a time that has passed, the system answers with next year's.
     const isThisYear = Math.abs(next - slot.wall) <= WIDEST_OFFSET_MS;

@@ -6,7 +6,7 @@ import TimeRow from "../../../shared/components/controls/TimeRow";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import { WEEKDAYS } from "../../../shared/lib/wallClock";
 import { toggledKeepingOne } from "../../../shared/storage/fieldRules";
-import { changeSchedule, useSchedule } from "../stores/scheduleStore";
+import { changeSchedule, switchWeekendTime, useSchedule } from "../stores/scheduleStore";
 import { showToast } from "../../../shared/stores/toastStore";
 import { WEEKEND } from "../lib/planning/slots";
 
@@ -20,20 +20,14 @@ function toggleDay(day) {
   else showToast({ key: "notifications.keepOneDay" });
 }
 
-export default function ScheduleRows() {
+export default function DayRows() {
   const { t, weekday } = useLocale();
-  const notifyTime = useSchedule((schedule) => schedule.notifyTime);
   const notifyDays = useSchedule((schedule) => schedule.notifyDays);
   const weekendTime = useSchedule((schedule) => schedule.weekendTime);
   const hasWeekend = WEEKEND.some((day) => notifyDays.includes(day));
 
   return (
     <View>
-      <TimeRow
-        label={t("notifications.time")}
-        value={notifyTime}
-        onChange={(time) => changeSchedule({ notifyTime: time })}
-      />
       <View className="flex-row flex-wrap gap-1 py-2">
         {Object.entries(DAY_ROWS).map(([name, days]) => (
           <Chips
@@ -54,7 +48,7 @@ export default function ScheduleRows() {
         <SwitchRow
           label={t("notifications.weekendSwitch")}
           value={weekendTime !== null}
-          onChange={(on) => changeSchedule({ weekendTime: on ? notifyTime : null })}
+          onChange={switchWeekendTime}
         />
       )}
       {hasWeekend && weekendTime !== null && (
