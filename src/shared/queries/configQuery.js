@@ -6,6 +6,9 @@ import { queryClient } from "./queryClient";
 import { answerOf, useSavedQueries } from "./savedQueries";
 import { savedQuery } from "./savedQuery";
 
+// Marked, since what the defaults leave out is no word of the operator's.
+const BUNDLED = { ...DEFAULT_CONFIG, isBundled: true };
+
 export const configQuery = savedQuery({
   queryKey: ["config"],
   queryFn: async () => withDefaults(await getRecord("/config", remoteConfig)),
@@ -14,14 +17,14 @@ export const configQuery = savedQuery({
 });
 
 /** The operator's last good config; the bundled defaults until there has been one. */
-export const currentConfig = () => answerOf(configQuery) ?? DEFAULT_CONFIG;
+export const currentConfig = () => answerOf(configQuery) ?? BUNDLED;
 
 /** Asks the operator now, and settles for `currentConfig` where that fails. */
 export const confirmedConfig = () =>
   queryClient.fetchQuery({ ...configQuery, staleTime: 0 }).catch(currentConfig);
 
 const combine = ([{ data, errorUpdateCount, refetch }]) => ({
-  config: data ?? DEFAULT_CONFIG,
+  config: data ?? BUNDLED,
   isSettled: data !== undefined || errorUpdateCount > 0,
   refetch,
 });
