@@ -1,59 +1,67 @@
-import { around, distance } from "geokdbush";
-import KDBush from "kdbush";
-import { MIN_PLACE_QUERY } from "../../contract/limits.js";
-import { cityNames, readCityTable } from "./cityTable.js";
-import { fold } from "./fold.js";
+import { formatCoordinates, parseCoordinates } from "../../contract/coordinates.js";
+import { createAreaFilters } from "./areaFilter.js";
+import { readNameIndex } from "./nameIndex.js";
+import { inEachLanguage, readPlaceTable } from "./placeTable.js";
+import { createPositionFinder } from "./positions.js";
+import { findPlaces } from "./search.js";
 
-const MAX_RESULTS = 10;
-const NEAR_KM = 50;
+// Russian would have to decline the name after a preposition.
+const NEAR = { en: (name) => `Near ${name}`, ru: (name) => `${name} (окрестности)` };
 
-/** Tries the whole text as a name, then its last words as the area: "Springfield, Illinois". */
-function findCities({ findIds, areas }, text) {
-  const words = fold(text).split(" ");
-  for (let count = words.length; count > 0; count -= 1) {
-    const name = words.slice(0, count).join(" ");
-    if (name.length < MIN_PLACE_QUERY) break;
-    const areaWords = words.slice(count).map((word) => ` ${word}`);
-    const isInArea = (id) => areaWords.every((word) => areas[id].words.includes(word));
-    const ids = findIds(name, MAX_RESULTS, isInArea);
-    if (ids.length > 0) return ids;
-  }
-  return [];
+const listed = (parts) => [...new Set(parts)].filter(Boolean).join(", ");
+
+/** What tells a place from its namesakes stands in `region`, which every version of the app shows. */
+function placeRecord({ lat, lon, names, region, town, details }, lang) {
+  const within = (each) => [details?.[each], town?.names[each], region?.names[each]];
+  return {
+    name: names[lang],
+    lat,
+    lon,
+    region: listed(within(lang)) || null,
+    country: region?.country[lang] ?? null,
+    names,
+    areaNames: inEachLanguage((each) => listed([...within(each), region?.country[each]])),
+  };
 }
 
-function createGazetteer(cities) {
-  const { lats, lons, populations, areas } = cities;
-  const points = new KDBush(lats.length);
-  lats.forEach((lat, id) => points.add(lons[id], lat));
-  points.finish();
+const positionNames = ({ town, isInside }) =>
+  isInside ? town.names : inEachLanguage((lang) => NEAR[lang](town.names[lang]));
+
+function createGazetteer() {
+  const places = readPlaceTable();
+  const searched = { places, index: readNameIndex(), areaFilter: createAreaFilters(places) };
+  const { townAt, timeZoneAt } = createPositionFinder(places);
+
+  function placeAt(position) {
+    const found = townAt(position.lat, position.lon);
+    const figures = inEachLanguage(() => formatCoordinates(position));
+    if (!found) return { ...position, names: figures };
+    return {
+      ...position,
+      names: positionNames(found),
+      region: found.town.region,
+      details: figures,
+    };
+  }
 
   return {
-    search: (text, lang) =>
-      findCities(cities, text).map((id) => ({
-        name: cities.names[lang].at(id),
-        lat: lats[id],
-        lon: lons[id],
-        region: areas[id].region?.[lang] ?? null,
-        country: areas[id].country[lang],
-        names: cityNames(cities, id),
-      })),
-
-    timeZoneAt: (lat, lon) => `Etc/GMT${lon > 0 ? "-" : "+"}${Math.abs(Math.round(lon / 15))}`,
-
-    // Weighed by size, or the middle of a big city would be named after the suburb next to it.
-    namesNear(lat, lon) {
-      let best = null;
-      for (const id of around(points, lon, lat, Infinity, NEAR_KM)) {
-        const km = distance(lon, lat, lons[id], lats[id]);
-        const remoteness = (km + 1) / Math.sqrt(populations[id] + 1);
-        if (!best || remoteness < best.remoteness) best = { id, remoteness };
-      }
-      return best && cityNames(cities, best.id);
+    search(text, lang) {
+      const position = parseCoordinates(text);
+      const found = position ? [placeAt(position)] : findPlaces(searched, text).map(places.at);
+      return found.map((place) => placeRecord(place, lang));
     },
+
+    /** `{en, ru}`: the town that a position is in, or "Near …". Null far from any. */
+    namesNear(lat, lon) {
+      const found = townAt(lat, lon);
+      return found && positionNames(found);
+    },
+
+    timeZoneAt,
   };
 }
 
 let gazetteer;
 
 /** Built once, and shared by every server in the process. */
-export const loadGazetteer = () => (gazetteer ??= createGazetteer(readCityTable()));
+export const loadGazetteer = () => (gazetteer ??= createGazetteer());

@@ -1,70 +1,108 @@
-import { fold } from "./fold.js";
-import { packTexts } from "./packedTexts.js";
+import { readTable } from "./readTable.js";
 
-// Scores are in powers of ten of population.
-const EXACT_BONUS = 1.5;
-const ALIAS_PENALTY = 1.5;
-const LATER_WORD_PENALTY = 1;
-const MIN_EXACT_LENGTH = 3;
+const TAB = 9;
+const SPACE = 32;
+// By a letter's first byte: Latin, Greek and others, Cyrillic.
+const ALPHABETS = [
+  [0x00, 0x7f],
+  [0x80, 0xcf],
+  [0xd0, 0xd3],
+];
+// A letter's first byte in UTF-8 tells how many it has.
+const bytesInLetter = (first) => (first < 0xc0 ? 1 : first < 0xe0 ? 2 : first < 0xf0 ? 3 : 4);
 
-const withOtherSaint = (name) =>
-  name.replace(/^(saint|st) /, (_, word) => (word === "st" ? "saint " : "st "));
-
-/** Every text that leads to a place, with its penalty. */
-function searchKeys({ names, aliases }) {
-  const keys = new Map(aliases.map((alias) => [fold(alias), ALIAS_PENALTY]));
-  const folded = names.map(fold);
-  for (const name of folded) {
-    for (let space = name.indexOf(" "); space >= 0; space = name.indexOf(" ", space + 1)) {
-      keys.set(name.slice(space + 1), LATER_WORD_PENALTY);
-    }
+/**
+ * The sorted names, walked as a trie. A node `{from, to, depth}` is the rows whose keys share their
+ * first `depth` bytes. A tab ends each key, so whole keys come first in a node, then whole words.
+ */
+export function readNameIndex() {
+  const table = readTable("names");
+  const { bytes, starts, length } = table;
+  const placeIds = new Uint32Array(length);
+  const matches = new Uint8Array(length);
+  for (let row = 0; row < length; row += 1) {
+    const [, place, match] = table.cells(row);
+    placeIds[row] = Number(place);
+    matches[row] = Number(match);
   }
-  for (const name of folded) keys.set(name, 0).set(withOtherSaint(name), 0);
-  return keys;
-}
 
-function firstAtOrAfter(sorted, text) {
-  let [low, high] = [0, sorted.length];
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    if (sorted.at(middle) < text) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
-
-/** Adds a match to `best`, which stays sorted, short, and free of repeated places. */
-function keepBest(best, match, limit) {
-  const earlier = best.find(({ id }) => id === match.id);
-  if (earlier) earlier.score = Math.max(earlier.score, match.score);
-  else best.push(match);
-  best.sort((a, b) => b.score - a.score || a.id - b.id).splice(limit);
-}
-
-function sortedEntries(places) {
-  const entries = places.flatMap((place, id) => {
-    const size = Math.log10(place.population + 1);
-    return Array.from(searchKeys(place), ([key, penalty]) => ({ key, id, score: size - penalty }));
-  });
-  return entries.sort((a, b) => (a.key < b.key ? -1 : a.key > b.key ? 1 : 0));
-}
-
-/** Prefix search over `{names, aliases, population}` records. A place's id is its position. */
-export function createNameIndex(places) {
-  const entries = sortedEntries(places);
-  const keys = packTexts(entries.map(({ key }) => key));
-  const ids = Uint32Array.from(entries, ({ id }) => id);
-  const scores = Float32Array.from(entries, ({ score }) => score);
-
-  return function findIds(prefix, limit, accepts) {
-    const exactEnd = prefix.length >= MIN_EXACT_LENGTH ? firstAtOrAfter(keys, `${prefix} `) : 0;
-    const end = firstAtOrAfter(keys, `${prefix}\uffff`);
-    const best = [];
-    for (let at = firstAtOrAfter(keys, prefix); at < end; at += 1) {
-      const score = scores[at] + (at < exactEnd ? EXACT_BONUS : 0);
-      const couldRank = best.length < limit || score > best.at(-1).score;
-      if (couldRank && accepts(ids[at])) keepBest(best, { id: ids[at], score }, limit);
+  function firstAbove(byte, from, to, depth) {
+    while (from < to) {
+      const middle = (from + to) >>> 1;
+      if (bytes[starts[middle] + depth] > byte) to = middle;
+      else from = middle + 1;
     }
-    return best.map(({ id }) => id);
+    return from;
+  }
+
+  /** The node under `node` for the bytes of `text` from `start` to `end`, or null. */
+  function follow(node, text, start = 0, end = text.length) {
+    let { from, to, depth } = node;
+    for (let at = start; at < end && from < to; at += 1, depth += 1) {
+      from = firstAbove(text[at] - 1, from, to, depth);
+      to = firstAbove(text[at], from, to, depth);
+    }
+    return from < to ? { from, to, depth } : null;
+  }
+
+  const endOfWholeKeys = ({ from, to, depth }) => firstAbove(TAB, from, to, depth);
+  const endOfWholeWords = ({ from, to, depth }) => firstAbove(SPACE, from, to, depth);
+
+  function children(node) {
+    const found = [];
+    for (let from = endOfWholeKeys(node); from < node.to; from = found.at(-1).to) {
+      const start = starts[from] + node.depth;
+      const rest = { from, to: node.to, depth: node.depth };
+      found.push(follow(rest, bytes, start, start + bytesInLetter(bytes[start])));
+    }
+    return found;
+  }
+
+  const root = { from: 0, to: length, depth: 0 };
+
+  // Chinese alone has thousands of first letters to try.
+  function keysInAlphabetOf(first) {
+    const [low, high] = ALPHABETS.find(([, last]) => first <= last) ?? [first, first];
+    return {
+      from: firstAbove(low - 1, 0, length, 0),
+      to: firstAbove(high, 0, length, 0),
+      depth: 0,
+    };
+  }
+
+  /** The nodes that `text` reaches with `typos` letters added, dropped, changed or swapped. */
+  function misspelt(text, typos) {
+    const typed = Buffer.from(text);
+    const after = (at) => at + bytesInLetter(typed[at]);
+    const found = [];
+    function walk(node, at, left) {
+      if (!node) return;
+      if (left === 0) return void found.push(follow(node, typed, at));
+      if (at === typed.length) return;
+      const next = after(at);
+      walk(follow(node, typed, at, next), next, left);
+      // Few get the first letter wrong and another too, and trying it costs the most.
+      if (at === 0 && left > 1) return;
+      walk(node, next, left - 1);
+      if (next < typed.length) {
+        const second = follow(node, typed, next, after(next));
+        walk(second && follow(second, typed, at, next), after(next), left - 1);
+      }
+      for (const child of children(node)) {
+        walk(child, next, left - 1);
+        walk(child, at, left - 1);
+      }
+    }
+    walk(keysInAlphabetOf(typed[0]), 0, typos);
+    return found.filter(Boolean);
+  }
+
+  return {
+    placeIds,
+    matches,
+    endOfWholeKeys,
+    endOfWholeWords,
+    startingWith: (text) => [follow(root, Buffer.from(text))].filter(Boolean),
+    misspelt,
   };
 }

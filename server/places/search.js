@@ -1,0 +1,67 @@
+import { fold } from "./fold.js";
+import { bestMatches, MAX_RESULTS } from "./ranking.js";
+import { readingsOf } from "./readings.js";
+import { toLatin } from "./toLatin.js";
+
+/** By the number of typos: the shortest name that may have so many. */
+const SHORTEST = [0, 4, 8];
+// Beside names that match as typed, a misspelt one must be this much larger, in powers of ten.
+const CLEARLY_LARGER = 1.5;
+const CITY_SIZE = 5;
+
+function matchesOf(data, { spellings, areaWords }, typos) {
+  const isInArea = data.areaFilter(areaWords, { withDistricts: typos === 0 });
+  if (!isInArea) return [];
+  const nodes = spellings
+    .filter(({ length }) => length >= SHORTEST[typos])
+    .slice(0, typos > 1 ? 1 : undefined)
+    .flatMap((name) => (typos ? data.index.misspelt(name, typos) : data.index.startingWith(name)));
+  // With two typos, the start of some name matches almost any text.
+  const accepts = (id, isWhole) => (isWhole || typos < 2) && isInArea(id, isWhole);
+  return bestMatches(data, nodes, { length: spellings[0].length, accepts });
+}
+
+/** Among so many villages a typo often matches one, so a city that it may have meant is added. */
+function withLikelyCities(data, reading, matches) {
+  if (matches.length === MAX_RESULTS) return matches;
+  const { sizes } = data.places;
+  const least = Math.max(CITY_SIZE, sizes[matches[0].id] + CLEARLY_LARGER);
+  const cities = matchesOf(data, reading, 1).filter(
+    ({ id, isWhole }) => isWhole && sizes[id] >= least && !matches.some((each) => each.id === id),
+  );
+  const exact = matches.filter(({ isWhole }) => isWhole);
+  const rest = matches.filter(({ isWhole }) => !isWhole);
+  return [...exact, ...cities, ...rest].slice(0, MAX_RESULTS);
+}
+
+/** `[text, typos]` from the likeliest to the least. */
+function attemptsFor(text) {
+  const parts = text.split(",");
+  const folded = fold(text);
+  const latin = toLatin(folded);
+  const inLatin = (typos) => (latin === folded ? [] : [[latin, typos]]);
+  const ifParts = (attempt) => (parts.length > 1 ? [attempt] : []);
+  return [
+    [text, 0],
+    ...ifParts([parts.toReversed().join(" "), 0]),
+    ...inLatin(0),
+    [text, 1],
+    // What follows the name may be a street, or an area that the data does not know.
+    ...ifParts([parts[0], 0]),
+    ...inLatin(1),
+    [text, 2],
+  ];
+}
+
+/** The ids of the places that `text` most likely means. */
+export function findPlaces(data, text) {
+  for (const [attempt, typos] of attemptsFor(text)) {
+    // Two typos are slow to look for, so only in the whole text and in all but its last word.
+    for (const reading of readingsOf(attempt).slice(0, typos > 1 ? 2 : undefined)) {
+      const matches = matchesOf(data, reading, typos);
+      if (matches.length === 0) continue;
+      return (typos ? matches : withLikelyCities(data, reading, matches)).map(({ id }) => id);
+    }
+  }
+  return [];
+}
