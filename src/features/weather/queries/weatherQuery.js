@@ -1,6 +1,7 @@
 import { FRESH_MS } from "../../../../contract/freshness";
 import { weatherSnapshot } from "../../../../contract/records/weather";
 import { savedQuery } from "../../../shared/queries/savedQuery";
+import { unlessPoorer } from "../lib/unlessPoorer";
 import { chosenPlaces } from "../stores/placeStore";
 import { fetchWeather } from "./weatherCalls";
 
@@ -8,7 +9,8 @@ import { fetchWeather } from "./weatherCalls";
 export const weatherQuery = ({ lat, lon }) =>
   savedQuery({
     queryKey: ["weather", lat, lon],
-    queryFn: () => fetchWeather({ lat, lon }),
+    queryFn: async ({ client, queryKey }) =>
+      unlessPoorer(await fetchWeather({ lat, lon }), client.getQueryData(queryKey)),
     schema: weatherSnapshot,
     freshForMs: FRESH_MS.weather,
   });
