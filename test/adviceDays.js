@@ -3,7 +3,7 @@ import { HOUR } from "../contract/time";
 import { adviseOutfit, adviseTomorrow } from "../src/features/outfit/lib/adviseOutfit";
 import { findingLine } from "../src/features/outfit/lib/describeFindings";
 import { listKit, outfitHeadline } from "../src/features/outfit/lib/describeOutfit";
-import { useOutfit } from "../src/features/outfit/stores/outfitStore";
+import { USUAL_READER } from "../src/features/outfit/lib/reader";
 import { readWeather } from "../src/features/weather/lib/readWeather";
 import { buildSnapshot, localeOf } from "./builders";
 
@@ -12,7 +12,7 @@ export const MIDNIGHT = Date.parse("2027-03-03T00:00:00Z");
 export const WET = { rainChancePct: 70, conditionCode: 61, precipMm: 1 };
 export const SNOW = { rainChancePct: 70, conditionCode: 73, precipMm: 1, snowCm: 0.7 };
 
-export const recordOf = (fields) => ({ ...useOutfit.getInitialState(), ...fields });
+export const recordOf = (fields) => ({ ...USUAL_READER, ...fields });
 
 /** Stated hours from spans such as "08:00-09:00", the same on every day. */
 export function outAt(...spans) {

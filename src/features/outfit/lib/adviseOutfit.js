@@ -4,6 +4,7 @@ import { bandAt, edgesOf, shiftOf } from "./bands";
 import { colder, warmer } from "./changes";
 import { exposureOf } from "./exposure";
 import { overlap, planAt, planFor } from "./outings";
+import { USUAL_READER } from "./reader";
 import { stopsFor } from "./stops";
 import { GARMENTS, itemsFor } from "./wardrobe";
 import { warningsFor } from "./warnings";
@@ -86,7 +87,7 @@ function advise(plan, reading, record) {
  */
 export const adviseOutfit = (reading, record) =>
   advise(planAt(reading.wall, record), reading, record) ??
-  advise(planAt(reading.wall, { outings: null }), reading, record);
+  advise(planAt(reading.wall, USUAL_READER), reading, record);
 
 /** The same for the day that `wall` lies in, or null where the forecast does not reach it. */
 export function adviseDay(reading, record, wall) {

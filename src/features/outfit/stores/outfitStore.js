@@ -3,9 +3,10 @@ import { calendarDate } from "../../../../contract/records/fields";
 import { WEEKDAYS } from "../../../shared/lib/wallClock";
 import { createRecordStore, movedFromSettings } from "../../../shared/storage/createRecordStore";
 import { salvagedList, someOf, wallTime } from "../../../shared/storage/fieldRules";
-import { areSoundEdges, COMFORT_SHIFT_C, USUAL_EDGES } from "../lib/bands";
+import { areSoundEdges, COMFORT_SHIFT_C } from "../lib/bands";
 import { VERDICTS } from "../lib/learning";
 import { MOST_OUTINGS, USUAL_HOURS } from "../lib/outings";
+import { USUAL_READER } from "../lib/reader";
 
 export const COMFORTS = Object.keys(COMFORT_SHIFT_C);
 export const TRAVELS = ["foot", "bike"];
@@ -33,15 +34,18 @@ function fromSettings({ hoursOut, comfort }) {
 export const useOutfit = createRecordStore(
   "outfit",
   {
-    outings: [v.nullable(v.object({ workday: outingList, dayOff: outingList })), null],
-    workdays: [someOf(WEEKDAYS), [1, 2, 3, 4, 5]],
-    travel: [v.picklist(TRAVELS), "foot"],
-    rainGear: [v.picklist(RAIN_GEAR), "umbrella"],
+    outings: [
+      v.nullable(v.object({ workday: outingList, dayOff: outingList })),
+      USUAL_READER.outings,
+    ],
+    workdays: [someOf(WEEKDAYS), USUAL_READER.workdays],
+    travel: [v.picklist(TRAVELS), USUAL_READER.travel],
+    rainGear: [v.picklist(RAIN_GEAR), USUAL_READER.rainGear],
     wasInvited: [v.boolean(), false],
-    comfort: [v.picklist(COMFORTS), "neutral"],
-    edges: [v.pipe(v.array(degrees), v.check(areSoundEdges)), USUAL_EDGES],
-    itemsOff: [salvagedList(v.string()), []],
-    learnedC: [degrees, 0],
+    comfort: [v.picklist(COMFORTS), USUAL_READER.comfort],
+    edges: [v.pipe(v.array(degrees), v.check(areSoundEdges)), USUAL_READER.edges],
+    itemsOff: [salvagedList(v.string()), USUAL_READER.itemsOff],
+    learnedC: [degrees, USUAL_READER.learnedC],
     answer: [v.nullable(answer), null],
     firstAdvisedOn: [v.nullable(calendarDate), null],
   },
