@@ -57,7 +57,8 @@ export class AppProcess {
       __nativeComponentRegistry__hasComponent: () => true,
       nativeModuleProxy: modules,
       nativeFabricUIManager: uiManager,
-      nativeLoggingHook: (message, level) => level >= ERROR_LEVEL && phone.errors.push(message),
+      nativeLoggingHook: (message, level) =>
+        level >= ERROR_LEVEL && phone.errors.push(message.split("\n")[0]),
       expo: expoModules(phone, this),
     });
   }

@@ -8,8 +8,6 @@ const INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
 const ABSENT =
   /^(Dev[A-Z]|LogBox|RedBox|ExpoGo|ExpoUpdates|Exponent|EXDev|NativeUnimodule|UIManager$|Timing|PlatformLocalStorage|NativePerformance|Native\w+Observer)|SQLite/;
 
-const constants = (values) => ({ getConstants: () => values });
-
 function asyncStorage({ storage }, app) {
   const answer = (work) => (argument, done) => app.soon(() => done(null, work(argument)));
   return {
@@ -28,7 +26,7 @@ function animation(global) {
       return true;
     },
   });
-  const handle = (value) => ({ value });
+  const handle = (value) => Object.assign(new global.Object(), { value });
   return {
     RNGestureHandlerModule: { install: () => true },
     WorkletsModule: installing("__workletsModuleProxy", new Proxy({}, { get: () => handle })),
@@ -47,6 +45,10 @@ export const connectionOf = ({ isOnline }) => ({
 
 /** The native modules of React Native and of the libraries that are not Expo's, by name. */
 export function reactNativeModules(phone, app) {
+  // Copied into the app's own realm, where libraries can tell that they are plain objects.
+  const constants = (values) => ({
+    getConstants: () => app.global.JSON.parse(JSON.stringify(values)),
+  });
   const announce = (message) => phone.announced.push(message);
   const modules = {
     PlatformConstants: constants({
@@ -82,7 +84,7 @@ export function reactNativeModules(phone, app) {
     ExceptionsManager: {
       reportException({ message, stack }) {
         const frames = stack.map(({ methodName, lineNumber }) => `${methodName}:${lineNumber}`);
-        phone.errors.push([message, ...frames].join("\n  "));
+        phone.errors.push([message.split("\n")[0], ...frames].join("\n  "));
       },
     },
     AccessibilityInfo: { announceForAccessibility: announce },
