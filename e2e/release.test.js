@@ -222,7 +222,8 @@ describe("Android alone", () => {
 
   test("Back closes a sheet, then an article's pages, the article and the tab", async (t) => {
     const { app, reader } = await (await install(t, "android")).open();
-    await reader.tap("briefing-outfit");
+    await reader.tap("tab-markets");
+    await reader.tap(en.markets.edit);
     reader.find(isSheet);
     await reader.back();
     assert.equal(reader.query(isSheet), undefined);
@@ -252,7 +253,8 @@ describe("Android alone", () => {
       return [paddingBottom, reader.find("above-keyboard").props.paddingBottom];
     }
 
-    await reader.tap("briefing-outfit");
+    await reader.tap("tab-markets");
+    await reader.tap(en.markets.edit);
     assert.deepEqual(await roomLeftForKeyboard(), [300, 0]);
     await reader.back();
     await reader.tap("tab-settings");

@@ -39,11 +39,12 @@ export class AppProcess {
   wasLeftByBack = false;
 
   constructor(phone, state = "active") {
-    const { screen, uiManager } = createRenderer();
     const clock = new Clock(phone.now);
-    Object.assign(this, { phone, state, screen, clock, global: createEngine(clock) });
+    const global = createEngine(clock);
+    const { screen, uiManager } = createRenderer(global);
+    Object.assign(this, { phone, state, screen, clock, global });
     const modules = reactNativeModules(phone, this);
-    Object.assign(this.global, {
+    Object.assign(global, {
       RN$Bridgeless: true,
       RN$enableMicrotasksInReact: true,
       RN$registerCallableModule() {},

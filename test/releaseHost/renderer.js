@@ -1,41 +1,26 @@
 import { nativeModule } from "./nativeModule.js";
 
-/** One native view. Its fields are private, since libraries copy whatever they can see of one. */
-class View {
-  #fields;
-
-  constructor(fields) {
-    this.#fields = fields;
+/**
+ * The native half of React Native's renderer. It keeps a tree of views, each `{tag, type, props,
+ * children, handle}`, and lays nothing out.
+ */
+export function createRenderer(global) {
+  // To the app a node is an empty object, as on a phone; the animation library copies all it sees.
+  const views = new WeakMap();
+  function nodeFor(view) {
+    const node = new global.Object();
+    views.set(node, view);
+    return node;
+  }
+  function clone(node, props, children) {
+    const view = views.get(node);
+    return nodeFor({
+      ...view,
+      props: { ...view.props, ...props },
+      children: children ?? [...view.children],
+    });
   }
 
-  get tag() {
-    return this.#fields.tag;
-  }
-
-  get type() {
-    return this.#fields.type;
-  }
-
-  get props() {
-    return this.#fields.props;
-  }
-
-  get children() {
-    return this.#fields.children;
-  }
-
-  /** React's own object for this view, which events are addressed to. */
-  get handle() {
-    return this.#fields.handle;
-  }
-
-  with({ props, children = [...this.children] }) {
-    return new View({ ...this.#fields, children, props: { ...this.props, ...props } });
-  }
-}
-
-/** The native half of React Native's renderer: it keeps the tree of views, and lays nothing out. */
-export function createRenderer() {
   let dispatch;
   const screen = {
     roots: [],
@@ -45,16 +30,16 @@ export function createRenderer() {
   };
   const uiManager = nativeModule({
     createNode: (tag, type, _rootTag, props, handle) =>
-      new View({ tag, type, props: props ?? {}, handle, children: [] }),
-    cloneNodeWithNewProps: (view, props) => view.with({ props }),
-    cloneNodeWithNewChildren: (view) => view.with({ children: [] }),
-    cloneNodeWithNewChildrenAndProps: (view, props) => view.with({ props, children: [] }),
-    appendChild: (parent, child) => parent.children.push(child),
+      nodeFor({ tag, type, props: props ?? {}, handle, children: [] }),
+    cloneNodeWithNewProps: (node, props) => clone(node, props),
+    cloneNodeWithNewChildren: (node) => clone(node, {}, []),
+    cloneNodeWithNewChildrenAndProps: (node, props) => clone(node, props, []),
+    appendChild: (parent, child) => views.get(parent).children.push(views.get(child)),
     createChildSet: () => [],
-    appendChildToSet: (set, child) => set.push(child),
+    appendChildToSet: (set, child) => set.push(views.get(child)),
     completeRoot: (_rootTag, set) => (screen.roots = set),
     registerEventHandler: (handler) => (dispatch = handler),
-    dispatchCommand: (_view, name, args) => screen.commands.push([name, ...args]),
+    dispatchCommand: (_node, name, args) => screen.commands.push([name, ...args]),
     unstable_DefaultEventPriority: 0,
     unstable_DiscreteEventPriority: 1,
     unstable_ContinuousEventPriority: 2,
