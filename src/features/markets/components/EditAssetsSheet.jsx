@@ -19,7 +19,7 @@ function TrackedRow({ asset, assets, drag, isDragged }) {
   const values = { name: asset.name };
   return (
     <View
-      className={`min-h-14 flex-row flex-wrap items-center justify-end px-2 ${isDragged ? "bg-fill" : "bg-page"}`}
+      className={`min-h-14 flex-row flex-wrap items-center justify-end px-2 py-1.5 ${isDragged ? "bg-fill" : "bg-page"}`}
     >
       <View className="shrink grow basis-scaled-128 flex-row items-center">
         {/* The arrows do the same for those who cannot drag. */}

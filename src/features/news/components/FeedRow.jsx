@@ -65,16 +65,9 @@ export default function FeedRow({ feed }) {
           onChange={(active) => !isSwiping.current && updateFeed(feed.url, { active })}
         />
         <View className="flex-row items-center">
-          <View className="flex-1">
-            <Copy variant="small" tone="muted" numberOfLines={1}>
-              {feed.url.replace(/^https?:\/\/([^/]*@)?/, "")}
-            </Copy>
-            {feed.lastError && (
-              <Copy variant="small" tone="down">
-                {describeProblem({ problem: feed.lastError, cause: feed.lastCause }, locale)}
-              </Copy>
-            )}
-          </View>
+          <Copy variant="small" tone="muted" numberOfLines={1} className="flex-1">
+            {feed.url.replace(/^https?:\/\/([^/]*@)?/, "")}
+          </Copy>
           <IconButton
             icon="edit"
             tone="muted"
@@ -88,6 +81,11 @@ export default function FeedRow({ feed }) {
             onPress={remove}
           />
         </View>
+        {feed.lastError && (
+          <Copy variant="small" tone="down" className="pb-2">
+            {describeProblem({ problem: feed.lastError, cause: feed.lastCause }, locale)}
+          </Copy>
+        )}
       </View>
     </Swipeable>
   );

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from "react";
-import { BackHandler, Platform, View } from "react-native";
+import { BackHandler, Platform, useWindowDimensions, View } from "react-native";
 import Button from "../../../shared/components/controls/Button";
 import Copy from "../../../shared/components/basics/Copy";
 import IconButton from "../../../shared/components/controls/IconButton";
@@ -15,11 +15,17 @@ import Figure from "../../outfit/components/figure/Figure";
 import { figureLabel } from "../../outfit/lib/describeOutfit";
 import { InterestsStep, PlaceStep, WelcomeStep } from "../components/Steps";
 
-// The second step has no figure, so that its search stays above the keyboard.
+// A step shows its figure in a window `roomyFrom` high, so that it never pushes a choice out of
+// sight. The second has none, so that its search stays above the keyboard.
 const STEPS = [
-  { name: "welcome", Body: WelcomeStep, outfit: { band: { id: "jacket" }, extras: ["umbrella"] } },
-  { name: "place", Body: PlaceStep },
-  { name: "interests", Body: InterestsStep, outfit: null },
+  {
+    name: "welcome",
+    Body: WelcomeStep,
+    roomyFrom: 640,
+    look: { garment: "jacket", items: ["umbrella"], signs: [] },
+  },
+  { name: "place", Body: PlaceStep, roomyFrom: Infinity },
+  { name: "interests", Body: InterestsStep, roomyFrom: 780, look: null },
 ];
 
 function finish() {
@@ -67,7 +73,8 @@ export default function SetupScreen() {
   const { t } = locale;
   const { palette } = useTheme();
   const [index, setIndex] = useState(0);
-  const { name, Body, outfit } = STEPS[index];
+  const { name, Body, roomyFrom, look } = STEPS[index];
+  const { height } = useWindowDimensions();
   const body = useRef(null);
 
   const next = async () => {
@@ -95,15 +102,9 @@ export default function SetupScreen() {
         )}
       </View>
       <ScrollBody key={name}>
-        {outfit !== undefined && (
+        {height >= roomyFrom && (
           <View className="items-center">
-            <Figure
-              band={outfit?.band.id ?? null}
-              extras={outfit?.extras ?? []}
-              palette={palette}
-              size={176}
-              label={figureLabel(outfit, locale)}
-            />
+            <Figure look={look} palette={palette} size={176} label={figureLabel(look, locale)} />
           </View>
         )}
         <View className="gap-2">

@@ -38,7 +38,7 @@ function Swatch({ themeId, reward, isLocked }) {
       role="radio"
       aria-checked={isChosen}
       onPress={choose}
-      className="w-1/4 min-w-scaled-80 items-center gap-1 px-0.5 py-2"
+      className="w-1/4 min-w-scaled-80 max-w-[33%] grow items-center gap-1 px-0.5 py-2"
     >
       <LinearGradient
         colors={[palette.accentFill, palette.glow]}

@@ -8,7 +8,7 @@ export default function Row({ label, hint, children, onPress, ...rest }) {
   const Box = onPress ? Touch : View;
   return (
     <Box
-      className={`min-h-12 flex-row items-center justify-between gap-x-3 gap-y-1.5 py-1 ${onPress ? "" : "flex-wrap"}`}
+      className={`min-h-12 flex-row items-center justify-between gap-x-3 gap-y-1.5 py-1.5 ${onPress ? "" : "flex-wrap"}`}
       {...(onPress && { onPress })}
       {...rest}
     >
