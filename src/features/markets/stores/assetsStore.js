@@ -1,5 +1,4 @@
 import * as v from "valibot";
-import { DEFAULT_CONFIG } from "../../../../contract/defaultConfig";
 import { MAX_TRACKED_ASSETS } from "../../../../contract/limits";
 import { asset } from "../../../../contract/records/config";
 import { createRecordStore } from "../../../shared/storage/createRecordStore";
@@ -19,11 +18,10 @@ export const useAssets = createRecordStore("assets", {
 });
 
 /** The reader's list under the operator's present names. One that has left the catalogue `isWithdrawn`. */
-export function trackedAssets(assets, config) {
-  const { assetCatalogue } = config;
+export function trackedAssets(assets, { assetCatalogue, isBundled }) {
   if (!assets) return numbered(assetCatalogue.slice(0, TRACKED_AT_FIRST));
   // The bundled catalogue says nothing of what the operator offers.
-  if (config === DEFAULT_CONFIG) return assets;
+  if (isBundled) return assets;
   return assets.map((asset) => {
     const listed = assetCatalogue.find(({ symbol }) => symbol === asset.symbol);
     return listed ? { ...asset, name: listed.name } : { ...asset, isWithdrawn: true };

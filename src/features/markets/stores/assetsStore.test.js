@@ -22,5 +22,5 @@ test("a withdrawn asset is not asked for, and its saved price is no move", () =>
 });
 
 test("without the operator's config nothing counts as withdrawn", () => {
-  expect(trackedAssets(EDITED, DEFAULT_CONFIG)).toEqual(EDITED);
+  expect(trackedAssets(EDITED, { ...DEFAULT_CONFIG, isBundled: true })).toEqual(EDITED);
 });
