@@ -21,8 +21,8 @@ function DaySwitch({ shown }) {
           onPress={() => showAdviceFor(day)}
           className="justify-center"
         >
-          <View className={`rounded-chip px-3 py-1.5 ${day === shown ? "bg-accentFill" : ""}`}>
-            <Copy variant="label" tone={day === shown ? "onAccent" : "muted"}>
+          <View className={`rounded-chip px-3 py-1.5 ${day === shown ? "bg-soft" : ""}`}>
+            <Copy variant="label" tone={day === shown ? "ink" : "muted"}>
               {t(`outfit.${day}`)}
             </Copy>
           </View>

@@ -64,10 +64,10 @@ export default function AdviceQuestion() {
 
   if (askedOn === today) {
     return (
-      <Card testID="advice-question" className="pb-1">
+      <View testID="advice-question" className="-mb-3">
         <VerdictChips />
         <Learned />
-      </Card>
+      </View>
     );
   }
   const isFirstDay = (firstAdvisedOn ?? today) === today;

@@ -3,19 +3,12 @@ import { startOfDay } from "../../../shared/lib/wallClock";
 import { bandAt, edgesOf, shiftOf } from "./bands";
 import { colder, warmer } from "./changes";
 import { exposureOf } from "./exposure";
-import { overlap, planAt, planFor } from "./outings";
+import { planAt, planFor } from "./outings";
 import { USUAL_READER } from "./reader";
 import { stopsFor } from "./stops";
 import { GARMENTS, itemsFor } from "./wardrobe";
 import { warningsFor } from "./warnings";
 import { dodge, likelyFall, lyingSnowCm, possibleFall } from "./wetness";
-
-function fallOf(form, plan, reading) {
-  const fall = likelyFall(form, plan, reading);
-  if (!fall) return null;
-  const meets = (spell) => plan.outings.some((outing) => overlap(outing, spell));
-  return { ...fall, isMet: !fall.spells.length || fall.spells.some(meets) };
-}
 
 /** Whether a warning already gives all the hours of a fall. */
 const isToldBy = (warnings, { periods }) =>
@@ -39,14 +32,14 @@ function advise(plan, reading, record) {
   const day = {
     ...met,
     shiftC: shiftOf(record),
-    rain: fallOf("rain", plan, reading),
-    snow: fallOf("snow", plan, reading),
+    rain: likelyFall("rain", plan, reading),
+    snow: likelyFall("snow", plan, reading),
     lyingSnowCm: lyingSnowCm(plan, reading),
     warnings: warningsFor(met),
   };
 
   const { warnings } = day;
-  const falls = [day.rain, day.snow, possibleFall(exposure)]
+  const falls = [day.rain, day.snow, possibleFall(exposure, day.rain ?? day.snow)]
     .filter((fall) => fall?.periods.length)
     .sort((a, b) => a.periods[0].start - b.periods[0].start);
   const changes = [colder(day), warmer(day)].filter(Boolean);
@@ -72,6 +65,7 @@ function advise(plan, reading, record) {
     wear: itemsFor(garment, day),
     warnings,
     notes,
+    rainMm: day.rain?.totalMm ?? null,
     isSnowy: Boolean(day.snow?.isMet),
     stops: isErrand ? [] : stopsFor(day, [...changes, ...falls]),
     toldSpells: [...warnings, ...falls].flatMap(({ spells }) => spells ?? []),

@@ -4,10 +4,8 @@ import { findingPartOfDay, findingTime } from "./describeTime";
 
 // A finding is one of an advice's `warnings` or `notes`.
 
-/** Spells that differ in strength share only the plain word. */
-function strengthOf({ kind, spells }, { occasion, warnings }) {
-  const [{ strength }] = spells;
-  if (!strength || spells.some((spell) => spell.strength !== strength)) return "steady";
+function strengthOf({ kind, strength }, { occasion, warnings }) {
+  if (!strength) return "steady";
   // Heavy rain that the reader meets is a warning, and with stated hours no other concerns them.
   const isSaid = occasion !== "usual" || warnings.some(({ mmAnHour }) => mmAnHour);
   return kind === "rain" && strength === "heavy" && isSaid ? "steady" : strength;
@@ -20,16 +18,19 @@ export function findingName(finding, advice, { t }) {
   return t(`outfit.name.${kind === "storm" && !isLikely ? "stormPossible" : kind}`);
 }
 
-function figuresOf(finding, locale) {
-  const { kind, feelsC, gustKph, amountMm, mmAnHour, planned, leaveAt } = finding;
+function figuresOf(finding, { rainMm }, locale) {
+  const { kind, feelsC, gustKph, amountMm, mmAnHour, isSoaking, planned, leaveAt } = finding;
   if (kind === "dodge") return { planned: locale.hour(planned), leaveAt: locale.hour(leaveAt) };
   if (kind === "gusts") return { wind: locale.wind(gustKph) };
-  if (mmAnHour) return { amount: locale.rain(finding.isSoaking ? amountMm : mmAnHour) };
+  // With no hours stated, the amount is the day's, as the weather gives it.
+  if (isSoaking) return { amount: locale.rain(rainMm ?? amountMm) };
+  if (mmAnHour) return { amount: locale.rain(mmAnHour) };
   return feelsC === undefined ? {} : { temp: locale.temp(feelsC) };
 }
 
-function lineKey({ kind, isInRain, isSoaking, mmAnHour }, { wear, travel }) {
-  if (mmAnHour) return isSoaking ? "soaking" : "downpour";
+function lineKey({ kind, isInRain, isSoaking, mmAnHour }, { wear, travel, rainMm }) {
+  if (isSoaking) return rainMm === null ? "soaking" : "soakingDay";
+  if (mmAnHour) return "downpour";
   if (kind === "gusts" && travel === "bike") return "gustsOnBike";
   if (kind === "gusts" && (isInRain || wear.some(({ id }) => id === "umbrella"))) {
     return "gustsInRain";
@@ -41,7 +42,7 @@ function lineKey({ kind, isInRain, isSoaking, mmAnHour }, { wear, travel }) {
 /** A finding's sentence, with its *key words* marked. */
 export function findingLine(finding, advice, locale) {
   const line = locale.t(`outfit.line.${lineKey(finding, advice)}`, {
-    ...figuresOf(finding, locale),
+    ...figuresOf(finding, advice, locale),
     ...(finding.kind !== "dodge" && {
       name: findingName(finding, advice, locale),
       when: findingTime(finding, advice, locale),

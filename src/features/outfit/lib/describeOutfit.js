@@ -57,8 +57,7 @@ export function occasionWords({ occasion, departure, day, now }, locale) {
 /** What a screen reader says of the figure in a look; see look.js. */
 export function figureLabel(look, locale) {
   if (!look) return locale.t("outfit.figureWaiting");
-  const { garment = look.band.id, items = look.extras } = look;
-  const names = [garment, ...items].map((id) => nameOf(id, locale));
+  const names = [look.garment, ...look.items].map((id) => nameOf(id, locale));
   return locale.t("outfit.figure", { outfit: names.join(", ") });
 }
 

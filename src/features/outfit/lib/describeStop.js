@@ -1,12 +1,12 @@
 import { nameOf } from "./describeOutfit";
+import { POSSIBLE_FROM_PCT } from "./wetness";
 
-/** A stop's rain or snow as `[shown, spoken]`. A low chance beside a forecast amount is still given. */
-function fallWords({ form, chancePct, isWet, isDry }, { t, percent }) {
-  if (isDry || (chancePct === null && isWet)) {
-    const word = t(isDry ? "outfit.picture.dry" : `outfit.${form}.steady`);
-    return [word, word];
-  }
-  if (chancePct === null) return [];
+/** A stop's rain or snow as `[shown, spoken]`. An amount says more than a chance of next to none. */
+function fallWords({ form, chancePct, precipMm, isWet, isDry }, { t, percent, rain }) {
+  const both = (words) => [words, words];
+  if (isDry) return both(t("outfit.picture.dry"));
+  if (chancePct === null) return isWet ? both(t(`outfit.${form}.steady`)) : [];
+  if (chancePct < POSSIBLE_FROM_PCT && precipMm) return both(rain(precipMm));
   const chance = percent(chancePct);
   return [chance, t(`outfit.picture.${form}`, { chance })];
 }

@@ -36,7 +36,9 @@ export const momentWords = ({ wall, isNow }, { t, hour }, key = "at") =>
 const PREPOSITIONS = { colder: "by", warmer: "by", hotter: "by", ice: "from", glaze: "from" };
 
 /** "around 14:00", "until 11:00", "from 08:00 to 09:00 and from 18:00", "on and off from 09:00". */
-export function findingTime({ kind, periods, at }, advice, locale) {
+export function findingTime({ kind, periods, at, mmAnHour }, advice, locale) {
+  // An amount is the whole hour's, and may not be falling this minute.
+  if (mmAnHour && at?.isNow) return locale.t("outfit.when.thisHour");
   if (!periods) return momentWords(at, locale, PREPOSITIONS[kind] ?? "around");
   if (periods.length <= 2) {
     return listOf(

@@ -5,6 +5,7 @@ import { GARMENTS } from "./wardrobe";
 import { SHORT_OUTING_MS } from "./wetness";
 
 const MOST_STOPS = 4;
+const ROUNDING_C = 0.5;
 const LEAST_GAP_MS = 2 * HOUR;
 
 const isShort = ({ start, end }) => end - start <= SHORT_OUTING_MS;
@@ -36,9 +37,15 @@ function stretchAt(wall, outings) {
   return isShort(outing) && wall === outing.start ? outing : { start: wall, end: wall + 1 };
 }
 
+/** Two stops that both read "0°" must not wear different things. */
+function garmentAt(feelsC, { band, edges }) {
+  const isNear = feelsC > band.from - ROUNDING_C && feelsC < band.to + ROUNDING_C;
+  return GARMENTS[(isNear ? band : bandAt(feelsC, edges)).rank];
+}
+
 /** The picture of the day: two to four stops, or none where there are no hours to show. */
 export function stopsFor(day, findings) {
-  const { plan, reading, edges } = day;
+  const { plan, reading } = day;
   const moments = chooseMoments(day, findings);
   if (moments.length < 2) return [];
   return moments.map(({ wall, isNow, feelsC }) => {
@@ -51,9 +58,10 @@ export function stopsFor(day, findings) {
       wall,
       isNow,
       feelsC,
-      garment: GARMENTS[bandAt(feelsC, edges).rank],
+      garment: garmentAt(feelsC, day),
       form: hour?.form ?? "rain",
       chancePct: hour?.rainChancePct ?? null,
+      precipMm: hour?.precipMm ?? null,
       isWet: Boolean(hour?.wet),
       isDry: Boolean(hour?.isKnown && !hour.possible),
     };

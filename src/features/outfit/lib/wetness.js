@@ -6,6 +6,7 @@ export const POSSIBLE_FROM_PCT = 25;
 export const POSSIBLE_FROM_MM = 0.5;
 export const SHORT_OUTING_MS = 90 * MINUTE;
 
+const LEAD_IN_MS = 2 * HOUR;
 const DODGE_STEP_MS = 5 * MINUTE;
 /** Nearest first, and earlier before later, since few may arrive late. */
 const DODGES_MS = Array.from({ length: HOUR / DODGE_STEP_MS }, (_, n) => [
@@ -21,25 +22,51 @@ export const amountOf = (hours) => tenths(sum(hours, (hour) => (hour.precipMm ??
 export const spellsWithin = (kind, spans, { spells }) =>
   spells.filter((spell) => spell.kind === kind && spans.some((span) => overlap(span, spell)));
 
+const dayOf = (day, { days }) => days.find(({ wall }) => wall === day);
+
 const wettest = (hours) => highest(hours, (hour) => hour.rainChancePct ?? hour.precipMm ?? 0);
 
-/** Likely rain or snow. With no hours stated, that is any in the rest of the day. */
-export function likelyFall(form, { occasion, day, outings }, reading) {
+/**
+ * A fall's `strength` and `totalMm`, each null where no one word or figure is true of it. With no
+ * hours stated they are the day's, as its row and the weather sentence give them.
+ */
+function sizeOf(form, spells, { occasion, day }, reading) {
+  if (occasion !== "usual") {
+    const [{ strength }] = spells;
+    const isShared = spells.every((spell) => spell.strength === strength);
+    return { strength: isShared ? strength : null, totalMm: null };
+  }
+  const isWholeDay = spellsWithin(form, [{ start: day, end: day + DAY }], reading)[0] === spells[0];
+  const size = isWholeDay && dayOf(day, reading)?.sizes.find((each) => each.form === form);
+  return { strength: size?.strength ?? null, totalMm: size?.totalMm ?? null };
+}
+
+/** A source may give the day's chance and no hour's. */
+function untimedFall(form, { occasion, day }, hours, reading) {
+  const tells = (hour) =>
+    occasion === "usual" ? hour.rainChancePct !== null && !hour.isNow : hour.isKnown;
+  const outlook = (day <= reading.wall ? reading.outlook : dayOf(day, reading))?.[form];
+  if (hours.some(tells) || !outlook?.likely || outlook.chancePct === null) return null;
+  return { kind: form, periods: [], spells: [], chancePct: outlook.chancePct, isMet: true };
+}
+
+/** Likely rain or snow. With no hours stated that is any in the rest of the day, `isMet` or not. */
+export function likelyFall(form, plan, reading) {
+  const { occasion, day, outings } = plan;
   const spans = occasion === "usual" ? [{ start: outings[0].start, end: day + DAY }] : outings;
   const spells = spellsWithin(form, spans, reading);
   const hours = hoursWithin(spans, reading.hours);
-  if (spells.length) {
-    const wet = hours.filter((hour) => spells.some((spell) => overlap(spell, spanOf(hour))));
-    return { kind: form, periods: spells, spells, peak: wettest(wet), amountMm: amountOf(wet) };
-  }
-  // A source may give the day's chance and no hour's.
-  if (hours.some((hour) => hour.rainChancePct !== null && !hour.isNow)) return null;
-  if (occasion !== "usual" && hours.some((hour) => hour.isKnown)) return null;
-  const isToday = day <= reading.wall;
-  const outlook = (isToday ? reading.outlook : reading.days.find(({ wall }) => wall === day))?.[
-    form
-  ];
-  return outlook?.likely ? { kind: form, periods: [], spells, chancePct: outlook.chancePct } : null;
+  if (!spells.length) return untimedFall(form, plan, hours, reading);
+  const wet = hours.filter((hour) => hour.wet === form);
+  return {
+    kind: form,
+    periods: spells,
+    spells,
+    ...sizeOf(form, spells, plan, reading),
+    peak: wettest(wet),
+    amountMm: amountOf(wet),
+    isMet: spellsWithin(form, outings, reading).length > 0,
+  };
 }
 
 /** The hours in which something may fall, though it is not likely. */
@@ -50,10 +77,12 @@ function doubtfulHours(hours) {
   );
 }
 
-/** Showers that deserve a word but no umbrella, on outings that meet no likely spell. */
-export function possibleFall({ hours }) {
+/** Showers that deserve a word but no umbrella, unless they only lead into a `likely` fall. */
+export function possibleFall({ hours }, likely) {
   const doubtful = hours.some((hour) => hour.wet) ? [] : doubtfulHours(hours);
   if (!doubtful.length) return null;
+  const leadMs = (likely?.periods[0]?.start ?? Infinity) - doubtful[0].wall;
+  if (leadMs <= LEAD_IN_MS) return null;
   return {
     kind: doubtful.some((hour) => hour.form === "rain") ? "showers" : "flurries",
     periods: joined(doubtful.map(spanOf)),

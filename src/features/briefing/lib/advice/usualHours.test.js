@@ -165,7 +165,7 @@ describe("warnings", () => {
   test("15 mm while out is heavy, and is said once", () => {
     expect(wordsOf(advise(during(10, 15, { ...WET, precipMm: 3 })))).toEqual([
       "Jacket and umbrella",
-      "Heavy rain from 10:00 to 15:00: 15 mm while you're out",
+      "Heavy rain from 10:00 to 15:00: 15 mm",
       "waterproof shoes",
     ]);
   });
@@ -304,4 +304,11 @@ test("Why gives each item's figure, hour and threshold, in the reader's units", 
     "Windproof layer. Wind 30 mph at 3 PM. Advised above 25 mph",
     "Waterproof shoes. 0.20 in of rain while you're out. Advised from 0.20 in, or in heavy rain",
   ]);
+});
+
+test("rain has the size of its day, as the weather gives it", () => {
+  const heavyAfterMidnight = together(during(21, 24, WET), during(24, 30, { ...WET, precipMm: 9 }));
+  expect(wordsOf(advise(heavyAfterMidnight)).at(-1)).toBe("Showers from 21:00");
+  const dropsThatAddUp = (n) => ([12, 15].includes(n) ? { ...WET, precipMm: 0.6 } : {});
+  expect(wordsOf(advise(dropsThatAddUp)).at(-1)).toMatch(/^Showers from 12:00/);
 });

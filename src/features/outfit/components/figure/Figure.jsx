@@ -27,15 +27,7 @@ const byLayer = (items) => Object.fromEntries(items.map((id) => [itemOf(id).laye
  * The groundhog in a `look` (see look.js), or in pyjamas without one. Layers run from back to front
  * on a 200 × 200 grid.
  */
-function Figure({
-  band,
-  extras,
-  look = band && { garment: band, items: extras, signs: [] },
-  palette,
-  size = 170,
-  label,
-  testID,
-}) {
+function Figure({ look, palette, size = 170, label, testID }) {
   const tones = tonesOf(palette);
   const cut = CUTS[look?.garment ?? "pyjamas"];
   const worn = look ? byLayer(look.items) : BEDTIME;
@@ -83,7 +75,7 @@ function Figure({
 
 // Advice is rebuilt each minute, so its look is compared by content.
 const isUnchanged = (a, b) =>
-  ["band", "palette", "size", "label"].every((key) => a[key] === b[key]) &&
+  ["palette", "size", "label"].every((key) => a[key] === b[key]) &&
   JSON.stringify(a.look) === JSON.stringify(b.look);
 
 export default memo(Figure, isUnchanged);

@@ -1,7 +1,7 @@
 import { Path } from "react-native-svg";
 
 import Line from "./Line";
-import { FLEECE, FUR, WHITE } from "./tones";
+import { FUR, WHITE } from "./tones";
 
 const SHORTS = "M63.5 150H136.5L133 167Q118 171 103 169L100 165L97 169Q82 171 67 167Z";
 const BOOTS =
@@ -17,7 +17,7 @@ export const Shorts = ({ tones }) => (
 export const Boots = ({ tones }) => (
   <>
     <Path d={BOOTS} fill={tones.knit} />
-    <Line d="M75 174H95M105 174H125" color={FLEECE} width={6} />
+    <Line d="M74 172H94M106 172H126" color={tones.knitDeep} width={7} />
   </>
 );
 
