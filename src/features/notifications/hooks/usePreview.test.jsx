@@ -1,7 +1,6 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { act, renderHook } from "@testing-library/react-native";
 import * as fc from "fast-check";
-import { DEFAULT_CONFIG } from "../../../../contract/defaultConfig";
 import { HOUR, MINUTE } from "../../../../contract/time";
 import { buildSnapshot } from "../../../../test/builders";
 import { setBackend } from "../../../../test/standIns/fixedBackend";
@@ -13,6 +12,7 @@ import { buildBriefing } from "../../briefing/lib/buildBriefing";
 import { currentInputs, loadSavedBriefing } from "../../briefing/queries/savedBriefing";
 import { useBriefing } from "../../briefing/queries/useBriefing";
 import { BRIEFING_RECORDS } from "../../briefing/stores/briefingRecords";
+import { PRESETS } from "../../outfit/lib/outings";
 import { currentLocale } from "../lib/currentText";
 import { refreshedText } from "../lib/wording/deliveryText";
 import { usePreview } from "./usePreview";
@@ -31,16 +31,18 @@ const records = fc.record({
   weather: mostlyOn,
   markets: mostlyOn,
   news: mostlyOn,
-  locationMode: fc.constantFrom("gps", "manual"),
+  locationMode: fc.constantFrom("gps", "gps", "manual"),
   manualPlace: maybe(point.map((place) => ({ ...place, name: "Town" }))),
   position: maybe(point),
-  former: maybe(point),
   assets: maybe(
     fc
       .shuffledSubarray(["BTC", "ETH", "SOL"])
       .map((symbols) => symbols.map((symbol, order) => ({ symbol, name: symbol, order }))),
   ),
   favouriteCategories: fc.subarray(["tech", "finance", "world"], { minLength: 1 }),
+  outings: maybe(fc.constantFrom(...Object.values(PRESETS))),
+  travel: fc.constantFrom("foot", "bike"),
+  learnedC: fc.integer({ min: -6, max: 6 }),
   lastSeenAt: maybe(fc.nat(240).map((minutes) => iso(NOW - minutes * MINUTE))),
 });
 
@@ -59,8 +61,7 @@ function serve({ failing, ageMs, feelsLikeC, rainFrom }) {
       hour: (index) => ({ feelsLikeC: feelsLikeC + lat - 50, ...(index >= rainFrom && rain) }),
     });
   const failures = failing.map((route) => [route, { fail: 502 }]);
-  const config = { answer: () => ({ ...DEFAULT_CONFIG, fetchedAt: iso(NOW) }) };
-  setBackend({ config, weather: { answer }, ...Object.fromEntries(failures) });
+  setBackend({ weather: { answer }, ...Object.fromEntries(failures) });
 }
 
 function setRecords(fields) {
@@ -95,9 +96,11 @@ test("the screen, the preview and the headless path give one briefing, whatever 
       tickClock();
       queryClient.clear();
       const { result, unmount } = renderHook(useBoth, { wrapper: Providers });
-      for (const [fields, backend] of readers) {
+      const [[{ position: first }], [{ position: second }]] = readers;
+      const formers = [null, second && first?.lat !== second.lat ? first : null];
+      for (const [index, [fields, backend]] of readers.entries()) {
         serve(backend);
-        await act(async () => setRecords(fields));
+        await act(async () => setRecords({ ...fields, former: formers[index] }));
         for (let turn = 0; turn < 4; turn += 1) await act(() => jest.advanceTimersByTimeAsync(50));
 
         await loadSavedBriefing();

@@ -58,7 +58,7 @@ describe("when the background run comes", () => {
   });
 
   test("5 hours before: the outfit and the forecast for the delivery hour", async () => {
-    const hour = (index) => ({ tempC: index, feelsLikeC: index * 3 });
+    const hour = (index) => ({ tempC: index, feelsLikeC: Math.min(index * 3, 24) });
     const answer = () => buildSnapshot({ now: Date.now(), offset: 60, hour });
     await runAt("03 03:00", { weather: { answer } });
     expect(routesCalled()).toEqual(["weather"]);

@@ -171,7 +171,7 @@ describe("the evening's", () => {
     await phone.waitUntil("2027-03-05 23:00");
     const [{ title, body }] = evenings();
     expect(title).toBe("Tomorrow: jacket");
-    expect(body).toMatch(/7°/);
+    expect(body).toMatch(/^From 3° to 9°/);
     expect(body).not.toMatch(/BTC|stor/);
   });
 
@@ -208,13 +208,13 @@ describe("the evening's", () => {
 
   test.each([
     ["2027-03-05 23:50", "tomorrow"],
-    ["2027-03-06 00:10", "today"],
-  ])("tapped at %s, opens the advice for %s", async (time, day) => {
+    ["2027-03-06 00:10", undefined],
+  ])("tapped at %s, turns the advice to %s", async (time, day) => {
     await openedOnFriday({ eveningEnabled: true });
     phone.kill();
     await phone.waitUntil(time);
     await phone.tap("evening-2027-03-05");
     expect(phone.navigations).toHaveLength(1);
-    expect(dayShown()).toMatchObject({ day });
+    expect(dayShown().choice?.day).toBe(day);
   });
 });

@@ -2,6 +2,7 @@ import { onBackground, onForeground } from "../../../shared/lib/appState";
 import { dateOf, deviceWall } from "../../../shared/lib/wallClock";
 import { useSettings } from "../../../shared/stores/settingsStore";
 import { watchInputs } from "../../briefing/queries/savedBriefing";
+import { showAdviceFor } from "../../outfit/stores/shownDayStore";
 import { isNotifying, useSchedule } from "../stores/scheduleStore";
 import { setBackgroundRuns } from "./device/backgroundTask";
 import { notifier } from "./device/notifier";
@@ -12,8 +13,7 @@ import { REARM, syncSchedule } from "./syncSchedule";
 const SETTLE_MS = 300;
 
 /** Past midnight, the evening's "tomorrow" has become today. */
-const dayToldOf = (entry) =>
-  isEvening(entry) && entry.date === dateOf(deviceWall(Date.now())) ? "tomorrow" : "today";
+const isOfTomorrow = (entry) => isEvening(entry) && entry.date === dateOf(deviceWall(Date.now()));
 
 function followSwitch() {
   let latest = Promise.resolve();
@@ -43,20 +43,17 @@ function followChanges() {
   ];
 }
 
-/**
- * Keeps the schedule right for as long as the app is open. `onTap` is given the day that a tapped
- * notification told of: "today" or "tomorrow".
- */
+/** Keeps the schedule right, and answers taps, for as long as the app is open. */
 export function startNotifications({ onTap }) {
+  const answerTap = (entry) => {
+    showAdviceFor(isOfTomorrow(entry) ? "tomorrow" : null);
+    onTap();
+  };
   let stops = [];
   const stop = () => stops.forEach((each) => each());
   const begin = () => {
     stop();
-    stops = [
-      notifier.onTap((entry) => onTap(dayToldOf(entry))),
-      ...followSwitch(),
-      ...followChanges(),
-    ];
+    stops = [notifier.onTap(answerTap), ...followSwitch(), ...followChanges()];
   };
   const timer = setTimeout(begin, SETTLE_MS);
   stops = [() => clearTimeout(timer), onBackground(begin)];

@@ -1,6 +1,7 @@
 import { DAY } from "../../../../../contract/time";
 import { startOfDay } from "../../../../shared/lib/wallClock";
 import { buildBriefing } from "../../../briefing/lib/buildBriefing";
+import { adviseTomorrow } from "../../../outfit/lib/adviseOutfit";
 import { placeName } from "../../../weather/lib/placeShown";
 import { isEvening } from "../planning/slots";
 import { eveningText, morningText, plainText } from "./notificationText";
@@ -17,7 +18,7 @@ function originOf(data, at, { wallOf, locale }) {
 }
 
 /** The briefing as a notification at `at` tells it. A reader who is in the app has seen every story. */
-export const briefingAt = (inputs, at, { now, isReading }) =>
+const briefingAt = (inputs, at, { now, isReading }) =>
   buildBriefing(isReading ? { ...inputs, lastSeenAt: new Date(now).toISOString() } : inputs, at);
 
 /**
@@ -32,7 +33,10 @@ export function deliveryText(inputs, delivery, context) {
 
   const briefing = briefingAt(data, delivery.at, context);
   const origin = data.isForecastOld ? originOf(data, delivery.at, context) : null;
-  return (isEvening(delivery) ? eveningText : morningText)(briefing, locale, origin);
+  if (!isEvening(delivery)) return morningText(briefing, locale, origin);
+  const { reading } = briefing;
+  const advice = reading && adviseTomorrow(reading, data.outfit);
+  return eveningText({ reading, advice }, locale, origin);
 }
 
 /** A morning's text as if its data were fresh, with what is known now. For the preview. */

@@ -1,52 +1,16 @@
 import { capitalise } from "../../../../shared/i18n/createLocale";
-import { findingTime, listOutfit, outfitHeadline } from "../../../outfit/lib/describeOutfit";
-import { conditionWords } from "../../../weather/lib/words";
+import { momentWords } from "../../../outfit/lib/describeTime";
+import { comparisonWords, trendWords } from "../../../weather/lib/describeWeather";
+import { notableFeelsLike } from "../../../weather/lib/temperature";
+import { conditionWords, listed, rangeWords } from "../../../weather/lib/words";
+import { adviceInWords, adviceLines } from "./adviceLines";
+import { dotted, outfitTitle } from "./outfitTitle";
 
-/** About what a locked phone shows of a line. */
-export const LINE_LENGTH = 40;
+// A text is `{title, body, hasFigures}`. An `origin` says that the forecast is too old for figures.
 
-const line = (...parts) => parts.filter(Boolean).join(" · ");
-
-/** "rain from 17:00": the most important thing that the day still holds. */
-function dayNote([finding], locale) {
-  if (!finding) return null;
-  const { kind, hour, until, feelsLikeC } = finding;
-  return locale.t(`notifications.note.${kind}`, {
-    // Of a spell that is still ahead, there is room only for the start.
-    when: findingTime({ hour, until: hour.isNow ? until : null }, locale),
-    hour: locale.hour(hour.wall),
-    temp: finding.band && locale.temp(feelsLikeC),
-  });
-}
-
-/** The screen's own words where they fit, else shorter ones: no item may fall past the cut. */
-function outfitTitle(advice, locale) {
-  const note = dayNote(advice.findings, locale);
-  const full = outfitHeadline(advice, locale);
-  const names = [advice.band.id, ...advice.items].map((id) =>
-    locale.t(`notifications.short.${id}`),
-  );
-  const short = capitalise(names.join(", "));
-  const fits = (text) => text.length <= LINE_LENGTH;
-  const wholeLine = [full, short].map((outfit) => line(outfit, note)).find(fits);
-  return wholeLine ?? line(fits(full) ? full : short, note);
-}
-
-const weatherPart = ({ current }, { temp, language }) =>
-  [temp(current.tempC), conditionWords(current, language)].filter(Boolean).join(", ");
-
-function inWords(advice, locale, { place, daysAgo, weekday }) {
-  const { t } = locale;
-  const day = ["today", "yesterday"][daysAgo] ?? weekday;
-  const forecast = t(`notifications.forecastOf.${day}`);
-  return t("notifications.inWords", { place, forecast, outfit: listOutfit(advice, locale) });
-}
-
-export function eveningText({ advice }, locale, origin) {
-  if (!advice?.tomorrow) return null;
-  const title = locale.t("notifications.tomorrow", { outfit: listOutfit(advice.tomorrow, locale) });
-  return { title, body: origin ? inWords(advice.tomorrow, locale, origin) : "", hasFigures: false };
-}
+/** The mark leads, so that no cut can pass a sample off as real. */
+const bodyOf = (lines, shown, { t }) =>
+  dotted(shown.some((part) => part?.sample) && t("common.sample"), listed(lines, "\n"));
 
 export const plainText = ({ t }, { isLast } = {}) => ({
   title: t("notifications.ready"),
@@ -54,23 +18,76 @@ export const plainText = ({ t }, { isLast } = {}) => ({
   hasFigures: false,
 });
 
-/** A briefing as `{title, body, hasFigures}`. */
-export function morningText({ reading, advice, movers, headlines, newStories }, locale, origin) {
-  if (origin && advice) return { ...plainText(locale), body: inWords(advice, locale, origin) };
-  const { t, change } = locale;
-  const [mover] = movers;
-  const figures = line(
-    reading && weatherPart(reading, locale),
+/** "7°, light rain · BTC +2.1% · 3 new stories". */
+function summaryLine({ reading, movers: [mover], newStories }, { t, temp, change, language }) {
+  return dotted(
+    reading && listed([temp(reading.current.tempC), conditionWords(reading.current, language)]),
     mover && `${mover.symbol} ${change(mover.quote.change24hPct)}`,
     newStories && t("notifications.newStories", { count: newStories }),
   );
-  if (!figures) return plainText(locale);
+}
 
-  const shown = [reading, mover?.quote, ...(newStories ? headlines : [])];
+function feelsWords({ current }, { t, temp }) {
+  const feelsLikeC = notableFeelsLike(current);
+  return feelsLikeC === null ? null : t("notifications.feels", { temp: temp(feelsLikeC) });
+}
+
+/** After a feels-like of 29°, "warming to 28°" would read as a mistake. */
+function aheadWords(reading, locale, followsFeels) {
+  if (!followsFeels || !reading.trend) return trendWords(reading, locale);
+  const { direction, tempC } = reading.trend;
+  return locale.t(`notifications.airTrend.${direction}`, { temp: locale.temp(tempC) });
+}
+
+/** Why the outfit may not match the temperature under it. */
+function reasonWords({ departure, occasion }, feels, locale) {
+  if (departure.isNow) return feels;
+  const when = momentWords(departure, locale);
+  return occasion === "home" ? null : locale.t("notifications.leaving", { when });
+}
+
+/** The title, and the lines that follow the summary, for a fresh forecast. */
+function freshWeather({ reading, advice }, locale) {
+  const feels = feelsWords(reading, locale);
+  const title = outfitTitle(advice, locale, { aside: reasonWords(advice, feels, locale) });
+  const untoldFeels = feels && !title.text.endsWith(feels) && feels;
+  const outlook = dotted(
+    untoldFeels,
+    aheadWords(reading, locale, untoldFeels),
+    comparisonWords(reading, locale),
+  );
+  return { title: title.text, lines: [capitalise(outlook), ...adviceLines(advice, locale, title)] };
+}
+
+export function morningText(briefing, locale, origin) {
+  const { reading, advice, movers, headlines } = briefing;
+  const words = origin && advice?.isCovered && adviceInWords(advice, locale, origin);
+  const fresh = !origin && advice ? freshWeather(briefing, locale) : null;
+  const summary = summaryLine({ ...briefing, reading: fresh && reading }, locale);
+  const [story] = headlines;
+  const headline = story && `${story.source}: ${story.title}`;
+  if (!words && !summary && !headline) return plainText(locale);
+
+  const shown = [(words || fresh) && reading, movers[0]?.quote, ...headlines];
   return {
-    title: advice ? outfitTitle(advice, locale) : t("notifications.ready"),
-    // The mark leads, so that no cut can pass a sample off as real.
-    body: line(shown.some((part) => part?.sample) && t("common.sample"), figures),
-    hasFigures: true,
+    title: fresh?.title ?? locale.t("notifications.ready"),
+    body: bodyOf([words, summary, ...(fresh?.lines ?? []), headline], shown, locale),
+    hasFigures: Boolean(summary || headline),
   };
+}
+
+/** `advice` is tomorrow's. Null where the forecast does not cover that. */
+export function eveningText({ reading, advice }, locale, origin) {
+  const { t, language } = locale;
+  const day = reading?.days.find(({ daysAhead }) => daysAhead === 1);
+  if (!day || !advice?.isCovered) return null;
+  if (origin) {
+    const body = bodyOf([adviceInWords(advice, locale, origin)], [reading], locale);
+    return { title: t("notifications.tomorrowInWords"), body, hasFigures: false };
+  }
+  const frame = (outfit) => t("notifications.tomorrow", { outfit });
+  const title = outfitTitle(advice, locale, { frame });
+  const range = listed([rangeWords(day.minC, day.maxC, locale), conditionWords(day, language)]);
+  const lines = [capitalise(range), ...adviceLines(advice, locale, title)];
+  return { title: title.text, body: bodyOf(lines, [reading], locale), hasFigures: true };
 }

@@ -1,0 +1,54 @@
+import { capitalise } from "../../../../shared/i18n/createLocale";
+import { findingName } from "../../../outfit/lib/describeFindings";
+import { listOutfit, shortOutfit } from "../../../outfit/lib/describeOutfit";
+import { findingTime } from "../../../outfit/lib/describeTime";
+import { listed } from "../../../weather/lib/words";
+
+/** About what a locked phone shows of a line. */
+export const LINE_LENGTH = 40;
+
+export const dotted = (...parts) => listed(parts, " · ");
+
+/** "rain from 17:00 to 19:00", then "rain from 17:00" where its start alone is true. */
+function timedNames(finding, advice, locale) {
+  const [first] = finding.periods ?? [];
+  const isAhead = first && first.start > Math.max(advice.now, advice.day);
+  const fromStart = isAhead && { ...finding, periods: [{ ...first, isOpenEnded: true }] };
+  const name = findingName(finding, advice, locale);
+  return [finding, fromStart].filter(Boolean).map((each) => ({
+    text: `${name} ${findingTime(each, advice, locale)}`,
+    told: each === finding ? finding : null,
+  }));
+}
+
+/** The titles that could be given, the best first. Each names the whole outfit. */
+function candidates(advice, locale, aside) {
+  const outfits = [listOutfit(advice, locale), shortOutfit(advice, locale)];
+  const [danger] = advice.warnings;
+  if (danger) {
+    // The hour of the worst heat, cold or gust is not the only dangerous one.
+    const timed = danger.periods ? timedNames(danger, advice, locale) : [];
+    const leads = [...timed.map(({ text }) => text), findingName(danger, advice, locale)];
+    return leads.flatMap((lead) => outfits.map((outfit) => ({ text: dotted(lead, outfit) })));
+  }
+  const fall = advice.notes.find(({ periods }) => periods);
+  const notes = fall ? timedNames(fall, advice, locale) : [{ text: aside }];
+  return [
+    ...outfits.flatMap((outfit) =>
+      notes.map(({ text, told }) => ({ text: dotted(outfit, text), told })),
+    ),
+    ...outfits.map((text) => ({ text })),
+  ];
+}
+
+/**
+ * `{text, told, isCut}`: the outfit, led by the gravest danger, or followed by the rain or else by
+ * `aside`, as far as one line allows. `told` is a note that it leaves nothing to add to.
+ */
+export function outfitTitle(advice, locale, { frame = (text) => text, aside } = {}) {
+  const titles = candidates(advice, locale, aside).map((title) => ({
+    ...title,
+    text: capitalise(frame(title.text)),
+  }));
+  return titles.find(({ text }) => text.length <= LINE_LENGTH) ?? { ...titles.at(-1), isCut: true };
+}
