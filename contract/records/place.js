@@ -1,6 +1,8 @@
 import * as v from "valibot";
 import { coordinates, perLanguage, unknownOr } from "./fields.js";
 
+export const MAX_PLACE_RESULTS = 10;
+
 const inEachLanguage = v.object(perLanguage(v.string()));
 
 export const placeNames = unknownOr(inEachLanguage);

@@ -1,6 +1,5 @@
+import { MAX_PLACE_RESULTS } from "../../contract/records/place.js";
 import { MATCH } from "./dataFiles.js";
-
-export const MAX_RESULTS = 10;
 
 // Scores are in powers of ten of population.
 const QUARTER_PENALTY = 0.7;
@@ -20,7 +19,7 @@ function keep(best, match) {
   const earlier = best.find(({ id }) => id === match.id);
   if (!earlier) best.push(match);
   else if (match.score > earlier.score) Object.assign(earlier, match);
-  best.sort((a, b) => b.score - a.score || a.id - b.id).splice(MAX_RESULTS);
+  best.sort((a, b) => b.score - a.score || a.id - b.id).splice(MAX_PLACE_RESULTS);
 }
 
 /** The best `{id, score, isWhole}` under the index's `nodes` that `accepts(id, isWhole)`. */
@@ -35,7 +34,7 @@ export function bestMatches({ places, index }, nodes, { length, accepts }) {
       const counts = length >= SHORTEST_WHOLE_NAME || match === MATCH.nickname;
       const bonus = BONUSES[match][counts ? extent : START];
       const score = places.sizes[id] + bonus - places.isQuarter[id] * QUARTER_PENALTY;
-      if (best.length === MAX_RESULTS && score <= best[MAX_RESULTS - 1].score) continue;
+      if (best.length === MAX_PLACE_RESULTS && score <= best[MAX_PLACE_RESULTS - 1].score) continue;
       const isWhole = extent === WHOLE_KEY;
       if (accepts(id, isWhole)) keep(best, { id, score, isWhole });
     }

@@ -1,5 +1,6 @@
+import { MAX_PLACE_RESULTS } from "../../contract/records/place.js";
 import { fold } from "./fold.js";
-import { bestMatches, MAX_RESULTS } from "./ranking.js";
+import { bestMatches } from "./ranking.js";
 import { readingsOf } from "./readings.js";
 import { toLatin } from "./toLatin.js";
 
@@ -23,7 +24,7 @@ function matchesOf(data, { spellings, areaWords }, typos) {
 
 /** Among so many villages a typo often matches one, so a city that it may have meant is added. */
 function withLikelyCities(data, reading, matches) {
-  if (matches.length === MAX_RESULTS) return matches;
+  if (matches.length === MAX_PLACE_RESULTS) return matches;
   const { sizes } = data.places;
   const least = Math.max(CITY_SIZE, sizes[matches[0].id] + CLEARLY_LARGER);
   const cities = matchesOf(data, reading, 1).filter(
@@ -31,7 +32,7 @@ function withLikelyCities(data, reading, matches) {
   );
   const exact = matches.filter(({ isWhole }) => isWhole);
   const rest = matches.filter(({ isWhole }) => !isWhole);
-  return [...exact, ...cities, ...rest].slice(0, MAX_RESULTS);
+  return [...exact, ...cities, ...rest].slice(0, MAX_PLACE_RESULTS);
 }
 
 /** `[text, typos]` from the likeliest to the least. */

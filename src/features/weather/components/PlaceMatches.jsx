@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import { MAX_PLACE_RESULTS } from "../../../../contract/records/place";
 import Copy from "../../../shared/components/basics/Copy";
 import Notice from "../../../shared/components/dataState/Notice";
 import { useAnnouncement } from "../../../shared/hooks/useAnnouncement";
@@ -12,7 +13,8 @@ const ANSWERS = ["found", "none", "failed"];
 export default function PlaceMatches({ search: { state, places, retry }, insists, onPick }) {
   const { t } = useLocale();
   const isOnline = useIsOnline();
-  const key = state === "failed" && !isOnline ? "offline" : state;
+  const isCut = places.length === MAX_PLACE_RESULTS;
+  const key = isCut ? "many" : state === "failed" && !isOnline ? "offline" : state;
   const message = t(`places.search.${key}`, { total: places.length });
   const isError = insists && state !== "searching";
   useAnnouncement(isError || ANSWERS.includes(state) ? message : null);
@@ -29,7 +31,7 @@ export default function PlaceMatches({ search: { state, places, retry }, insists
   }
   return (
     <View>
-      <Copy role="status" variant="small" tone="muted">
+      <Copy role="status" variant="small" tone="muted" className="pb-1.5">
         {message}
       </Copy>
       {places.map((place, index) => (
