@@ -1,19 +1,24 @@
 // What follows from a forecast's hours and its sun, so that the source need not be asked for it.
 import { DAY } from "../../contract/time.js";
 
+const LEAST_HOURS_OF_A_DAY = 18;
+
 function extreme(pick, hours, field) {
   const known = hours.map((hour) => hour[field]).filter((value) => value !== null);
   return known.length > 0 ? pick(...known) : null;
 }
 
 /** Fills a day's unknown figures as the source defines them: the extremes of its hours. */
-export const withDayFigures = (sent, hours) => ({
-  minC: sent.minC ?? extreme(Math.min, hours, "tempC"),
-  maxC: sent.maxC ?? extreme(Math.max, hours, "tempC"),
-  rainChancePct: sent.rainChancePct ?? extreme(Math.max, hours, "rainChancePct"),
-  conditionCode: sent.conditionCode ?? extreme(Math.max, hours, "conditionCode"),
-  uvIndexMax: sent.uvIndexMax ?? extreme(Math.max, hours, "uvIndex"),
-});
+export function withDayFigures(sent, hoursOfDay) {
+  const hours = hoursOfDay.length >= LEAST_HOURS_OF_A_DAY ? hoursOfDay : [];
+  return {
+    minC: sent.minC ?? extreme(Math.min, hours, "tempC"),
+    maxC: sent.maxC ?? extreme(Math.max, hours, "tempC"),
+    rainChancePct: sent.rainChancePct ?? extreme(Math.max, hours, "rainChancePct"),
+    conditionCode: sent.conditionCode ?? extreme(Math.max, hours, "conditionCode"),
+    uvIndexMax: sent.uvIndexMax ?? extreme(Math.max, hours, "uvIndex"),
+  };
+}
 
 /** "day" or "night" for the hours of a day on which the sun neither rises nor sets. */
 export function polarByLight(hours) {

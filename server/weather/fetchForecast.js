@@ -1,7 +1,8 @@
 import { downloadJson } from "../sources/download.js";
 import { MEGABYTE } from "../sources/units.js";
 import { conditionsAt, WEEK_DAYS } from "./forecastAt.js";
-import { readForecast, unusableForecast, WANTED_VARIABLES } from "./readForecast.js";
+import { readForecast, unusableForecast } from "./readForecast.js";
+import { WANTED_VARIABLES } from "./variables.js";
 
 const SOURCE = { name: "The weather source", maxBytes: 2 * MEGABYTE };
 

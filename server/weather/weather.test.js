@@ -67,31 +67,85 @@ test("the source gets rounded coordinates under its own path and query", async (
 });
 
 test("hours start at the present one, and days at the place's today", async (t) => {
-  const { hourly, pastHours, daily, yesterday } = await snapshotWith(t, {});
+  const { hourly, laterHours, pastHours, daily, yesterday } = await snapshotWith(t, {});
   assert.equal(hourly[0].time, "2027-06-10T06:00:00.000Z");
-  assert.equal(hourly.at(-1).time, "2027-06-13T21:00:00.000Z");
-  assert.deepEqual([pastHours.length, pastHours.at(-1).time], [12, "2027-06-10T05:00:00.000Z"]);
-  assert.deepEqual([daily.length, daily[0].date, yesterday.date], [4, "2027-06-10", "2027-06-09"]);
+  assert.deepEqual(
+    [hourly.at(-1).time, laterHours[0].time, laterHours.at(-1).time],
+    ["2027-06-14T09:00:00.000Z", "2027-06-14T10:00:00.000Z", "2027-06-17T05:00:00.000Z"],
+  );
+  assert.deepEqual([pastHours.length, pastHours.at(-1).time], [24, "2027-06-10T05:00:00.000Z"]);
+  assert.deepEqual([daily.length, daily[0].date, yesterday.date], [7, "2027-06-10", "2027-06-09"]);
 });
 
-test("chance, amount and UV move to the hour that they describe", async (t) => {
-  const wet = { precipitation_probability: 80, precipitation: 2, uv_index: 7, temperature_2m: 9 };
-  const values = (time) => (time === Date.parse("2027-06-10T08:00Z") ? wet : {});
+test("a fetch at the start of Friday covers all of Monday, though the clocks go back", async (t) => {
+  const { hourly } = await snapshotWith(t, { now: Date.parse("2027-10-28T22:00Z") });
+  assert.ok(hourly.at(-1).time >= "2027-11-01T22:00:00.000Z");
+});
+
+test("code, chance, amounts, gust and UV move to the hour that they describe", async (t) => {
+  const wet = {
+    weather_code: 95,
+    precipitation_probability: 80,
+    precipitation: 2,
+    snowfall: 0.7,
+    wind_gusts_10m: 70,
+    uv_index: 7,
+    temperature_2m: 9,
+  };
+  const values = (time) => (time === Date.parse("2027-06-10T08:00Z") ? wet : { snowfall: 0 });
   const { hourly } = await snapshotWith(t, { values });
-  assertHas(hourly[1], { rainChancePct: 80, precipMm: 2, uvIndex: 7, tempC: 15 });
-  assertHas(hourly[2], { rainChancePct: 0, precipMm: 0, uvIndex: 1, tempC: 9 });
-  assertHas(hourly.at(-1), { rainChancePct: null, precipMm: null, uvIndex: null });
+  assertHas(hourly[1], { conditionCode: 95, rainChancePct: 80, precipMm: 2, snowCm: 0.7 });
+  assertHas(hourly[1], { gustKph: 70, uvIndex: 7, tempC: 15 });
+  assertHas(hourly[2], { conditionCode: 2, rainChancePct: 0, precipMm: 0, gustKph: 18, tempC: 9 });
+});
+
+test("days and daylight are derived, and the source is not asked for them", async (t) => {
+  const values = (time) => ({ temperature_2m: new Date(time + 2 * HOUR).getUTCHours() });
+  const { backend, source } = await serve(t, forecastBody({ now: MORNING, values }));
+  const { daily, hourly, isDay } = (await backend.get(BERLIN)).body;
+  assertHas(daily[0], { minC: 0, maxC: 23, rainChancePct: 0, conditionCode: 2, uvIndexMax: 1 });
+  assert.deepEqual([isDay, hourly[9].isDay, hourly[10].isDay], [true, true, false]);
+  const asked = ["current", "hourly", "daily"].flatMap((block) =>
+    source.requests[0].url.searchParams.get(block).split(","),
+  );
+  assert.equal(asked.length, 17);
+});
+
+test("after a clock change a day's range ends at the place's own midnight", async (t) => {
+  const firstHourOfMonday = Date.parse("2027-03-28T22:00Z");
+  const values = (time) => (time === firstHourOfMonday ? { temperature_2m: 30 } : {});
+  const { daily } = await snapshotWith(t, { now: Date.parse("2027-03-27T07:00Z"), values });
+  assert.deepEqual(
+    daily.slice(1, 3).map(({ maxC }) => maxC),
+    [15, 30],
+  );
+});
+
+test("an hour stamped 1970 is dropped", async (t) => {
+  const body = forecastBody({ now: MORNING });
+  body.hourly.time[20] = 0;
+  const { pastHours, utcOffsets } = await snapshotOf(t, body, MORNING);
+  assert.deepEqual([pastHours.length, utcOffsets.length], [23, 1]);
+});
+
+test("an answer with no hours leaves the last good forecast in place", async (t) => {
+  const { backend, source } = await serve(t, forecastBody({ now: MORNING }));
+  await backend.get(BERLIN);
+  backend.time += 20 * MINUTE;
+  source.answer = () => ({ ...forecastBody({ now: backend.time }), hourly: undefined });
+  const { stale, hourly, daily } = (await backend.get(BERLIN)).body;
+  assert.deepEqual([stale, hourly.length, daily.length], [true, 100, 7]);
 });
 
 test("unknown stays null, and rows without a temperature are left out", async (t) => {
-  const unknown = { apparent_temperature: null, precipitation_probability: null, is_day: null };
+  const unknown = { apparent_temperature: null, precipitation_probability: null };
   const values = (time) => ({
     ...unknown,
     wind_speed_10m: -999,
     ...(time >= Date.parse("2027-06-11T22:00Z") && { temperature_2m: null }),
   });
   const snapshot = await snapshotWith(t, { values });
-  assertHas(snapshot, { feelsLikeC: null, windKph: null, isDay: null });
+  assertHas(snapshot, { feelsLikeC: null, windKph: null });
   assertHas(snapshot.hourly[0], { feelsLikeC: null, rainChancePct: null });
   assert.equal(snapshot.hourly.at(-1).time, "2027-06-11T21:00:00.000Z");
   assert.deepEqual([snapshot.daily.length, snapshot.daily[0].rainChancePct], [2, null]);
@@ -116,10 +170,10 @@ test("imperial units and ISO labels are converted", async (t) => {
 test("a clock change is listed at its instant and loses no day", async (t) => {
   const { utcOffsets, daily } = await snapshotWith(t, { now: Date.parse("2027-10-30T07:00Z") });
   assert.deepEqual(utcOffsets, [
-    { from: "2027-10-29T19:00:00.000Z", minutes: 120 },
+    { from: "2027-10-29T07:00:00.000Z", minutes: 120 },
     { from: "2027-10-31T01:00:00.000Z", minutes: 60 },
   ]);
-  const dates = daily.map(({ date }) => date);
+  const dates = daily.slice(0, 4).map(({ date }) => date);
   assert.deepEqual(dates, ["2027-10-30", "2027-10-31", "2027-11-01", "2027-11-02"]);
 });
 
@@ -139,8 +193,8 @@ test("polar day and night have no sunrise or sunset", async (t) => {
   const cases = [
     ["night", { sunOn: (midnight) => [midnight, midnight] }],
     ["day", { sunOn: (midnight) => [midnight, midnight + DAY] }],
-    ["night", { sunOn: () => [0, 0], values: { is_day: 0 } }],
-    ["day", { sunOn: () => [0, 0], values: { is_day: 1 } }],
+    ["night", { sunOn: () => [0, 0], values: { uv_index: 0 } }],
+    ["day", { sunOn: () => [0, 0], values: { uv_index: 2 } }],
   ];
   for (const [polar, options] of cases) {
     assertHas((await snapshotWith(t, options)).daily[0], { polar, sunrise: null, sunset: null });

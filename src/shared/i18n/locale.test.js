@@ -51,14 +51,29 @@ test("a moment names its date unless that is today", () => {
   ]);
 });
 
-test("temperatures have no minus zero, and °F brings mph", () => {
-  expect([-0.4, -0.5, 0.5, 7.49].map((value) => en.temp(value))).toEqual(["0°", "−1°", "1°", "7°"]);
-  const imperial = localeOf("en", { tempUnit: "F" });
-  expect([imperial.temp(-17.9), imperial.temp(20), plain(imperial.wind(40))]).toEqual([
-    "0°",
-    "68°",
-    "25 mph",
-  ]);
+const imperial = localeOf("en", { tempUnit: "F" });
+
+test("temperatures have no minus zero, and Russian signs both sides of it", () => {
+  const temps = (locale) => [-0.4, -0.5, 0.4, 0.5, 10].map((value) => locale.temp(value));
+  expect(temps(en)).toEqual(["0°", "−1°", "0°", "1°", "10°"]);
+  expect(temps(ru)).toEqual(["0°", "−1°", "0°", "+1°", "+10°"]);
+  expect([imperial.temp(-17.9), imperial.temp(20)]).toEqual(["0°", "68°"]);
+});
+
+test("wind has a unit of its own", () => {
+  const winds = [
+    imperial,
+    localeOf("en", { windUnit: "mph" }),
+    localeOf("ru", { windUnit: "mps" }),
+  ];
+  expect(winds.map((locale) => plain(locale.wind(40)))).toEqual(["40 km/h", "25 mph", "11 м/с"]);
+});
+
+test("amounts follow the temperature's unit, and never round to nothing", () => {
+  const rain = (locale) => [0.1, 2.4, 67].map((mm) => plain(locale.rain(mm)));
+  expect(rain(ru)).toEqual(["0,1 мм", "2 мм", "67 мм"]);
+  expect(rain(imperial)).toEqual(["0.01 in", "0.09 in", "2.6 in"]);
+  expect([en.snow(12.4), imperial.snow(12.4)].map(plain)).toEqual(["12 cm", "5 in"]);
 });
 
 test("prices read well at every size", () => {

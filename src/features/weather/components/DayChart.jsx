@@ -14,7 +14,7 @@ const BARS_HEIGHT = 32;
 /** An hour of heavy rain fills a bar, so that a drizzle never looks like a downpour. */
 const FULL_BAR_MM = 4;
 const LEAST_BAR = 2;
-const LABELS = 4;
+const MOST_LABELS = 4;
 
 function Key({ colour, dash, children }) {
   return (
@@ -61,12 +61,15 @@ function AmountBars({ hours, width }) {
   );
 }
 
-function TimeAxis({ hours }) {
+function TimeAxis({ hours, width }) {
   const locale = useLocale();
-  const every = Math.ceil(hours.length / LABELS);
+  const [figureRoom, measureFigure] = useWidth();
+  const labels = Math.max(1, Math.min(MOST_LABELS, Math.floor(width / (figureRoom * 2 || 1))));
+  const every = Math.ceil(hours.length / labels);
   const labelled = hours.filter((_, index) => index % every === 0);
   return (
     <View aria-hidden className="flex-row">
+      <View className="absolute w-scaled-23" onLayout={measureFigure} />
       {labelled.map((hour, index) => {
         const columns = Math.min(every, hours.length - index * every);
         return (
@@ -101,7 +104,7 @@ export default function DayChart({ hours }) {
         <TemperaturePlot hours={hours} width={width} height={PLOT_HEIGHT} showsFeelsLike />
         {hours.some((hour) => hour.wet || hour.falls) && <AmountBars hours={hours} width={width} />}
       </View>
-      <TimeAxis hours={hours} />
+      <TimeAxis hours={hours} width={width} />
     </Card>
   );
 }
