@@ -1,5 +1,5 @@
 // Each rule is a pattern of the weather sentence, and whether what it caught is true.
-import { least, most, numberIn, reads } from "./facts.js";
+import { least, most, numberIn, reads, sum } from "./facts.js";
 import { chanceIsTrue, clockAt, fallIsTrue, formIn, sizeIsTrue, stormIsTrue } from "./falls.js";
 
 const WET_WORDS = /rain|drizzle|shower|snow|storm/i;
@@ -57,7 +57,16 @@ export const SENTENCE_RULES = [
     /^(A dry (day|night) ahead|Dry for the rest of the day)$/,
     (_, facts) => ahead(facts).every((hour) => !hour.isPossible && hour.rainChancePct !== null),
   ],
-  [/^Mostly dry$/, (_, facts) => ahead(facts).every((hour) => hour.rainChancePct < 25)],
+  [
+    /^Mostly dry$/,
+    (_, facts) => most(ahead(facts), "rainChancePct") < 25 && sum(ahead(facts), "precipMm") < 0.51,
+  ],
+  [
+    /^A small chance of (rain|snow)$/,
+    ([, form], facts) =>
+      most(ahead(facts), "rainChancePct") < 25 &&
+      ahead(facts).some((hour) => hour.isPossible && hour.forms.includes(form)),
+  ],
   [
     /^A (\d+)% chance of (rain|snow) to(day|night)$/,
     ([, chance, form], facts) => chance < 40 && chanceIsTrue(chance, form, ahead(facts)),

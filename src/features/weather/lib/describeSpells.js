@@ -1,6 +1,7 @@
-import { HOUR } from "../../../../contract/time";
+import { DAY, HOUR } from "../../../../contract/time";
 import { capitalise } from "../../../shared/i18n/createLocale";
-import { highest } from "./figures";
+import { startOfDay } from "../../../shared/lib/wallClock";
+import { highest, topOf, total } from "./figures";
 import { FORMS, LIKELY_PCT, POSSIBLE_PCT } from "./precipitation";
 import { GUSTY_FROM_KPH, SHOWER_LASTS_HOURS, sizeOf, sizesOf, spellsOf } from "./spells";
 import { chanceWords, gustWords, listed, sizeAmount, sizeName } from "./words";
@@ -8,6 +9,7 @@ import { chanceWords, gustWords, listed, sizeAmount, sizeName } from "./words";
 // A `period` is `{hours, start, end, name}`, named "day", "restOfDay" or "night".
 
 const SURE_FROM_PCT = 70;
+const WORTH_A_WORD_MM = 0.5;
 
 export const sentence = (text) => text && `${capitalise(text)}.`;
 const hoursOf = (spells) => spells.flatMap((spell) => spell.hours);
@@ -84,12 +86,15 @@ function timedSentence(spells, period, current, locale) {
 }
 
 /** For spells whose hours the reader has just been given: only how much they bring. */
-function sizeSentence(spells, locale) {
+function sizeSentence(spells, period, locale) {
   const sizes = sizesOf(hoursOf(spells)).map((size) =>
     withAmounts(sizeName(size, locale), [size], locale),
   );
   const what = listed(sizes, ` ${locale.t("weather.say.and")} `);
-  return what && sentence(locale.t("weather.say.expect", { what }));
+  // The advice and today's row stop at midnight, so a greater size must say how far it runs.
+  const passesMidnight = spells.some(({ end }) => end > startOfDay(period.start) + DAY);
+  const key = passesMidnight ? "expectByMorning" : "expect";
+  return what && sentence(locale.t(`weather.say.${key}`, { what }));
 }
 
 /** Dry is promised only where every hour is known, and none has even a small chance. */
@@ -97,11 +102,13 @@ function drySentence({ hours, end, name }, locale) {
   const possible = hours.filter((hour) => hour.possible);
   const chancePct = highest(possible, "rainChancePct");
   if (chancePct >= POSSIBLE_PCT) {
-    const { form } = possible.find((hour) => hour.rainChancePct === chancePct);
-    const chance = chanceWords(form, chancePct, locale);
+    const chance = chanceWords(topOf(possible, "rainChancePct").form, chancePct, locale);
     return sentence(
       locale.t(`weather.say.chance.${name === "night" ? "night" : "day"}`, { chance }),
     );
+  }
+  if (total(possible, "precipMm") >= WORTH_A_WORD_MM) {
+    return locale.t(`weather.say.smallChance.${topOf(possible, "precipMm").form}`);
   }
   const isKnown =
     hours.at(-1)?.wall >= end - HOUR && hours.every((hour) => hour.rainChancePct !== null);
@@ -139,7 +146,7 @@ export function describeSpells(period, locale, { current, told = [], saysDry = f
   const wet = spells.filter(({ kind }) => FORMS.includes(kind));
   return [
     saysDry && !wet.length && drySentence(period, locale),
-    sizeSentence(wet.filter(isTold), locale),
+    sizeSentence(wet.filter(isTold), period, locale),
     timedSentence(untold(...FORMS), period, current, locale),
     stormSentence(untold("storm"), period, locale),
     gustSentence(untold("wind"), locale),

@@ -26,12 +26,12 @@ export const fallsAs = (code) => FALLS_AS[conditionKind(code)] ?? null;
 const isThunder = (code) => conditionKind(code) === "thunderstorm";
 const isFreezing = (code) => conditionKind(code) === "freezingRain";
 
-function formOf({ precipMm, snowCm, tempC }, code) {
+function formOf({ precipMm, snowCm, tempC }, code, nextCode) {
   // The source gives a snow code for a trace of it, so the amounts have the last word.
   if (snowCm !== null && precipMm >= MEASURABLE_MM && !isFreezing(code)) {
     return snowCm / SNOW_CM_PER_MM >= precipMm / 2 ? "snow" : "rain";
   }
-  return fallsAs(code) ?? (tempC <= SNOW_AT_OR_BELOW_C ? "snow" : "rain");
+  return fallsAs(code) ?? fallsAs(nextCode) ?? (tempC <= SNOW_AT_OR_BELOW_C ? "snow" : "rain");
 }
 
 /**
@@ -47,9 +47,10 @@ export function settleHour(row, nextRow) {
   const isWet = chance === null ? falls : chance >= LIKELY_PCT;
   const isPossible = isWet || falls || chance >= POSSIBLE_PCT;
 
-  // Older backends stamp the code at its hour's end, so an amount without one borrows the next.
-  const code = hasAmount && !isCoded ? (nextRow?.conditionCode ?? null) : ownCode;
-  const form = formOf(row, fallsAs(code) ? code : nextRow?.conditionCode);
+  // A backend that sends no gusts stamps the code at its hour's end, so an amount borrows the next.
+  const isCodeLate = hasAmount && !isCoded && row.gustKph === null;
+  const code = isCodeLate ? (nextRow?.conditionCode ?? null) : ownCode;
+  const form = formOf(row, code, nextRow?.conditionCode);
   const isStorm = isPossible && isThunder(code);
 
   let conditionCode = isCoded ? OVERCAST : ownCode;
