@@ -50,13 +50,12 @@ function iceIsTrue({ input }, facts) {
   return hours.some((hour) => hour.tempC <= 0) && facts.all.some(isWetGround);
 }
 
-function heavyRainIsTrue({ input, 1: amount, 2: measure }, facts) {
-  const isTimeRight = /around|now:/.test(input)
+function heavyRainIsTrue({ input, 1: amount, 2: isHourly }, facts) {
+  const isTimeRight = /around|(now|this hour):/.test(input)
     ? hoursAtMoment(input, facts).some((hour) => hour.precipMm > 0)
     : spansAreTrue(input.split(": ")[0], facts, DAY_END, mayBe("rain"), surely("rain"));
   const hours = today(facts);
-  if (measure === "an hour")
-    return isTimeRight && hours.some((hour) => reads(amount, hour.precipMm));
+  if (isHourly) return isTimeRight && hours.some((hour) => reads(amount, hour.precipMm));
   return isTimeRight && amount >= 15 && amount <= sum(hours, "precipMm") + 0.5;
 }
 
@@ -77,7 +76,7 @@ export const ADVICE_RULES = [
     ({ input, 1: gust }, facts) =>
       hoursAtMoment(input, facts).some((hour) => reads(gust, gustOf(hour))),
   ],
-  [/: ([\d.]+) mm (an hour|while you're out)$/, heavyRainIsTrue],
+  [/: ([\d.]+) mm( an hour)?$/, heavyRainIsTrue],
   [
     /^(Showers|Snow) possible/,
     ({ input }, facts) => spansAreTrue(input, facts, DAY_END, isDoubtful, () => false),

@@ -26,8 +26,8 @@ const fallTimes = (sentences) =>
 function agreements({ headline, lines, sentence, row }, facts) {
   const hasUmbrella = /umbrella/.test(headline);
   const rainChance = /(\d+)% chance of rain/.exec(row)?.[1];
-  const whileOut = /(\d+) mm while you're out/.exec(lines.join())?.[1];
-  const allDay = /(\d+) mm/.exec(row)?.[1];
+  const advisedMm = /(\d+) mm(?! an hour)/.exec(lines.join())?.[1];
+  const rowMm = /(\d+) mm/.exec(row)?.[1];
   const others = [...lines, row.replace(/chance of \w+/, "")];
   const isTold = (form, words) =>
     !facts.between(0, 24).some(surely(form)) ||
@@ -35,10 +35,9 @@ function agreements({ headline, lines, sentence, row }, facts) {
   const [advised, said] = [lines, sentencesOf(sentence)].map(fallTimes);
   const holds = {
     "dry beside rain":
-      !/A dry|Dry for|Mostly dry/.test(sentence) ||
-      !(hasUmbrella || others.some((text) => FALLS.test(text))),
+      !/A dry|Dry for/.test(sentence) || !(hasUmbrella || others.some((text) => FALLS.test(text))),
     "the umbrella against the row's chance": !rainChance || hasUmbrella === rainChance >= 40,
-    "more rain while out than all day": !(Number(whileOut) > Number(allDay) + 1),
+    "the advice's amount against the row's": !(Number(advisedMm) > Number(rowMm)),
     "rain left out": isTold("rain", /rain|drizzle|drops|showers|storm/i),
     "snow left out": isTold("snow", /snow/i),
     "the same hours twice": !said.length || !said.every((time) => advised.includes(time)),

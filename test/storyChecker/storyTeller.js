@@ -4,7 +4,7 @@
  */
 export function storyTeller(load) {
   const { adviseOutfit } = load("features/outfit/lib/adviseOutfit");
-  const { USUAL_EDGES } = load("features/outfit/lib/bands");
+  const { USUAL_READER } = load("features/outfit/lib/reader");
   const { findingLine } = load("features/outfit/lib/describeFindings");
   const { outfitHeadline } = load("features/outfit/lib/describeOutfit");
   const { describeWeather } = load("features/weather/lib/describeWeather");
@@ -12,19 +12,10 @@ export function storyTeller(load) {
   const { spokenDay } = load("features/weather/lib/words");
   const { createLocale } = load("shared/i18n/createLocale");
   const english = createLocale({ language: "en", tempUnit: "C", uses24Hours: true });
-  const reader = {
-    outings: null,
-    travel: "foot",
-    rainGear: "umbrella",
-    comfort: "neutral",
-    edges: USUAL_EDGES,
-    itemsOff: [],
-    learnedC: 0,
-  };
 
   return (snapshot, now) => {
     const reading = readWeather(snapshot, now);
-    const advice = adviseOutfit(reading, reader);
+    const advice = adviseOutfit(reading, USUAL_READER);
     const headline = outfitHeadline(advice, english);
     const rows = reading.days.slice(0, 2).map((day) => spokenDay(day, english));
     const lines = [...advice.warnings, ...advice.notes].map((finding) =>

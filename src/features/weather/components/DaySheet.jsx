@@ -1,7 +1,7 @@
 import { useDeferredValue } from "react";
 import Copy from "../../../shared/components/basics/Copy";
 import Sentence from "../../../shared/components/basics/Sentence";
-import Sheet from "../../../shared/components/gestures/Sheet";
+import { Sheet } from "../../../shared/components/gestures";
 import Section from "../../../shared/components/layout/Section";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import { describeDay } from "../lib/describeWeather";

@@ -14,11 +14,14 @@ const CODE_FOR = {
 
 /** The form that the day's icon and chance speak of: the likelier, else the longer. */
 function mainForm(outlook, hours) {
-  const [rain, snow] = FORMS.map((form) => ({
-    chance: outlook[form].chancePct ?? 0,
-    length: hours.filter((hour) => hour.wet === form).length,
-  }));
-  return (snow.chance - rain.chance || snow.length - rain.length) > 0 ? "snow" : "rain";
+  const leadOfSnow = (field) =>
+    hours.reduce((lead, hour) => lead + (hour[field] === "snow") - (hour[field] === "rain"), 0);
+  const lead =
+    outlook.snow.chancePct - outlook.rain.chancePct ||
+    leadOfSnow("wet") ||
+    leadOfSnow("possible") ||
+    leadOfSnow("form");
+  return lead > 0 ? "snow" : "rain";
 }
 
 /** The sky of most of the daylight, so that one foggy hour does not make a foggy day. */

@@ -1,7 +1,7 @@
 import { DAY, HOUR } from "../../../../contract/time";
 import { capitalise } from "../../../shared/i18n/createLocale";
 import { startOfDay } from "../../../shared/lib/wallClock";
-import { highest, topOf, total } from "./figures";
+import { highest, topOf } from "./figures";
 import { FORMS, LIKELY_PCT, POSSIBLE_PCT } from "./precipitation";
 import { GUSTY_FROM_KPH, SHOWER_LASTS_HOURS, sizeOf, sizesOf, spellsOf } from "./spells";
 import { chanceWords, gustWords, listed, sizeAmount, sizeName } from "./words";
@@ -9,7 +9,6 @@ import { chanceWords, gustWords, listed, sizeAmount, sizeName } from "./words";
 // A `period` is `{hours, start, end, name}`, named "day", "restOfDay" or "night".
 
 const SURE_FROM_PCT = 70;
-const WORTH_A_WORD_MM = 0.5;
 
 export const sentence = (text) => text && `${capitalise(text)}.`;
 const hoursOf = (spells) => spells.flatMap((spell) => spell.hours);
@@ -107,13 +106,12 @@ function drySentence({ hours, end, name }, locale) {
       locale.t(`weather.say.chance.${name === "night" ? "night" : "day"}`, { chance }),
     );
   }
-  if (total(possible, "precipMm") >= WORTH_A_WORD_MM) {
+  if (possible.length) {
     return locale.t(`weather.say.smallChance.${topOf(possible, "precipMm").form}`);
   }
   const isKnown =
     hours.at(-1)?.wall >= end - HOUR && hours.every((hour) => hour.rainChancePct !== null);
-  if (!isKnown) return null;
-  return locale.t(possible.length ? "weather.say.mostlyDry" : `weather.say.dry.${name}`);
+  return isKnown ? locale.t(`weather.say.dry.${name}`) : null;
 }
 
 function stormSentence(storms, period, locale) {
