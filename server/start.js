@@ -12,12 +12,14 @@ import { readSettings } from "./settings.js";
 import { createFailureLog } from "./sources/failureLog.js";
 
 const WEB_BUILD = fileURLToPath(new URL("../dist", import.meta.url));
+// Readers arrive together. Past Node's default of 511, their connections would be dropped.
+const BACKLOG = 4096;
 const LISTEN_ADVICE = { EADDRINUSE: "the port is taken; set PORT to another" };
 
 async function listen(app, { host, port }) {
   await app.ready();
   try {
-    await app.listen({ host, port });
+    await app.listen({ host, port, backlog: BACKLOG });
   } catch (error) {
     const advice = LISTEN_ADVICE[error.code] ?? `${error.code}; check HOST and PORT`;
     throw new SetupError(`Cannot listen on ${host}:${port}: ${advice}.`);

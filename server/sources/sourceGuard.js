@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
 import {
   circuitBreaker,
   CircuitState,
@@ -35,6 +36,7 @@ export function createSourceGuard({ limit, now }) {
   const enter = createQueue({ limit, waiting: MAX_WAITING, busyMessage });
   const breaker = createBreaker();
   let pause = { until: -Infinity };
+  let lastTurn = Promise.resolve();
 
   const circuitIsOpen = () => new NotAskedError(breaker.lastFailure.error.message);
 
@@ -55,6 +57,9 @@ export function createSourceGuard({ limit, now }) {
     refuseIfResting();
     const leave = await withDeadline(MAX_WAIT_MS, enter);
     try {
+      // One call for each turn of the event loop. When the processor is the limit, the queue then
+      // fills and refuses, and readers whose answer is ready are still served between calls.
+      await (lastTurn = lastTurn.then(() => nextTurn()));
       refuseIfResting();
       const isCounted = !isRetry || breaker.state !== CircuitState.Closed;
       return await (isCounted ? breaker.execute(call) : call());
