@@ -4,8 +4,9 @@ import { once } from "node:events";
 import { chmodSync, existsSync, readFileSync } from "node:fs";
 import { delimiter, join } from "node:path";
 import { after, before, describe, test } from "node:test";
-import { feedPath, startAllSources } from "../server/testing/allSources.js";
+import { feedPath, startAllSources, thumbnailPath } from "../server/testing/allSources.js";
 import { eventually } from "../server/testing/eventually.js";
+import { plainPicture } from "../server/testing/pictures.js";
 import { scratchFolder } from "../server/testing/scratch.js";
 import { startProcess } from "../server/testing/serverProcess.js";
 import { silence, startSource } from "../server/testing/sourceServer.js";
@@ -86,6 +87,15 @@ describe("two replicas behind nginx", { skip: !NGINX && "nginx is not installed"
         assert.deepEqual([again.status, again.cache, again.body], [200, "HIT", first.body]);
       });
     }
+  });
+
+  test("a thumbnail comes from the cache", async (t) => {
+    const publisher = await startSource(() => plainPicture(9, 9).png().toBuffer());
+    t.after(publisher.close);
+    const ask = () => fetch(nginx.url + thumbnailPath(publisher.url));
+    await (await ask()).arrayBuffer();
+    const { headers } = await ask();
+    assert.deepEqual([headers.get("x-cache"), headers.get("content-type")], ["HIT", "image/webp"]);
   });
 
   test("a reader's own feed and a search are never cached", async () => {

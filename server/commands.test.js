@@ -90,7 +90,8 @@ test("check-sources reports each source, and fails if one does", async (t) => {
   assert.deepEqual([good.code, bad.code], [0, 1]);
   assert.match(good.stdout, /^ok +weather: 120 hours and 5 days/m);
   assert.match(good.stdout, /^warn +quotes: 5 priced\. No price: ADA, /m);
-  assert.match(good.stdout, /2 ok, 1 with warnings, 0 failed/);
+  assert.match(good.stdout, /2 ok, 2 with warnings, 0 failed/);
+  assert.match(good.stdout, /^warn +contact: CONTACT is not set/m);
   assert.match(bad.stdout, /^FAIL +categoryFeeds\.world\.ru\.0 .*status 404/m);
   assert.match(bad.stdout, /^FAIL +categoryFeeds\.world\.ru\.1 .*days old/m);
   assert.doesNotMatch(good.stdout + bad.stdout, /secret/);

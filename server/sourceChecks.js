@@ -35,6 +35,11 @@ async function checkQuotes({ quoteSource, remote }, signal) {
   ]);
 }
 
+const checkContact = ({ contact }) =>
+  contact
+    ? { level: "ok", text: `Publishers see ${contact}.` }
+    : { level: "warn", text: "CONTACT is not set, so a publisher can only block you, not write." };
+
 async function checkFeed(feedReader, url, signal) {
   const { title, items } = (await feedReader.readListed(url, { signal })).feed;
   const age = Date.now() - Date.parse(items[0].publishedAt);
@@ -51,6 +56,7 @@ async function checkFeed(feedReader, url, signal) {
 export const sourceChecks = ({ settings, config, feedReader }) => [
   { name: "weather", run: (signal) => checkWeather(settings.weatherUrl, config, signal) },
   { name: "quotes", run: (signal) => checkQuotes(config, signal) },
+  { name: "contact", run: async () => checkContact(settings) },
   ...listedFeeds(config.remote.categoryFeeds).map(({ field, url }) => ({
     name: `${field} ${url}`,
     run: (signal) => checkFeed(feedReader, url, signal),

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
 import { MAX_CUSTOM_FEEDS } from "../../contract/limits.js";
 import { download } from "../sources/download.js";
 import { createFairQueue } from "../sources/queue.js";
@@ -22,7 +23,10 @@ export function createIntake({ digesters }) {
   return async function take(url, { source, client, signal }, digest) {
     const exits = {};
     async function makeRoom(size) {
-      if (size > LARGE_BYTES) exits.large ??= await enterLarge(client, signal);
+      if (size <= LARGE_BYTES) return;
+      exits.large ??= await enterLarge(client, signal);
+      // A fast line would otherwise deliver megabytes in one go, while other readers wait.
+      await nextTurn();
     }
     async function digestInTurn(downloaded) {
       exits.digest = await enterDigest(client, signal);

@@ -32,7 +32,7 @@ const createBreaker = () =>
  * for a pause, and only a rare probe while nearly all calls fail.
  */
 export function createSourceGuard({ limit, now }) {
-  const busyMessage = `Over ${limit} calls to the source are under way. Try again soon.`;
+  const busyMessage = `The source is busy: ${limit} calls are under way, and more are waiting.`;
   const enter = createQueue({ limit, waiting: MAX_WAITING, busyMessage });
   const breaker = createBreaker();
   let pause = { until: -Infinity };
