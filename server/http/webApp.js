@@ -5,7 +5,8 @@ export const PAGE_HEADERS = {
     "default-src 'self'",
     // React Native for Web writes its styles at run time.
     "style-src 'self' 'unsafe-inline'",
-    "img-src 'self' data: blob: http: https:",
+    // No publisher may see a reader, so pictures too come only through the backend.
+    "img-src 'self' data: blob:",
     "font-src 'self' data:",
     "object-src 'none'",
     "base-uri 'none'",
