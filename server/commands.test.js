@@ -8,6 +8,7 @@ import { CATEGORIES } from "../contract/records/config.js";
 import { feedPath, startAllSources } from "./testing/allSources.js";
 import { eventually } from "./testing/eventually.js";
 import { rssBody } from "./testing/feedBody.js";
+import { forecastBody } from "./testing/forecastBody.js";
 import { scratchConfig } from "./testing/scratch.js";
 import { BACKEND_SCRIPT, startProcess } from "./testing/serverProcess.js";
 import { status } from "./testing/sourceServer.js";
@@ -67,7 +68,8 @@ test("SIGTERM finishes the request under way, and the process printed nothing of
 });
 
 test("check-sources reports each source, and fails if one does", async (t) => {
-  const { source, env, config, healthy } = await startAllSources();
+  const forecast = forecastBody({ values: { snowfall: 0 } });
+  const { source, env, config, healthy } = await startAllSources({ forecast });
   t.after(source.close);
   const fresh = rssBody([`<title>One</title><pubDate>${new Date().toUTCString()}</pubDate>`]);
   source.answer = (url, response) => {
@@ -88,7 +90,7 @@ test("check-sources reports each source, and fails if one does", async (t) => {
 
   const [good, bad] = await Promise.all([check("fresh"), check("gone", "old")]);
   assert.deepEqual([good.code, bad.code], [0, 1]);
-  assert.match(good.stdout, /^ok +weather: 120 hours and 5 days/m);
+  assert.match(good.stdout, /^ok +weather: \d+ hours and 9 days/m);
   assert.match(good.stdout, /^warn +quotes: 5 priced\. No price: ADA, /m);
   assert.match(good.stdout, /2 ok, 2 with warnings, 0 failed/);
   assert.match(good.stdout, /^warn +contact: CONTACT is not set/m);

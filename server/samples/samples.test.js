@@ -25,7 +25,7 @@ test("with nothing configured, weather and the whole catalogue are marked sample
     weatherSnapshot,
     (await backend.get("/weather?lat=55.75&lon=37.62")).body,
   );
-  assert.deepEqual([weather.sample, weather.placeName, weather.daily.length], [true, "Moscow", 4]);
+  assert.deepEqual([weather.sample, weather.placeName, weather.daily.length], [true, "Moscow", 7]);
 
   const symbols = DEFAULT_CONFIG.assetCatalogue.map(({ symbol }) => symbol);
   const quotes = v.parse(v.array(quote), (await backend.get(`/quotes?symbols=${symbols}`)).body);
@@ -78,7 +78,7 @@ test("sample weather follows latitude, season and hour", () => {
 test("any place and time has a whole sample forecast", () => {
   const holds = (lat, lon, time) => {
     const { hourly, daily, yesterday, ...current } = weatherAt(lat, lon, time);
-    assert.ok(hourly.length > 72 && daily.length === 4 && yesterday);
+    assert.ok(hourly.length > 72 && daily.length === 7 && yesterday);
     assert.ok(![...Object.values(current), ...Object.values(hourly[0])].includes(null));
   };
   const degrees = (max) => fc.integer({ min: -max * 100, max: max * 100 }).map((n) => n / 100);
