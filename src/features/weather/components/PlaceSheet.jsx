@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { startTransition, useEffect } from "react";
 import { View } from "react-native";
 import Copy from "../../../shared/components/basics/Copy";
 import Icon from "../../../shared/components/basics/Icon";
@@ -71,7 +71,7 @@ export default function PlaceSheet({ onClose }) {
   }, []);
   return (
     <Sheet title={t("places.chooseCity")} onClose={onClose}>
-      <PlacePicker onChosen={onClose} Suggestions={SavedPlaces} />
+      <PlacePicker onChosen={() => startTransition(onClose)} Suggestions={SavedPlaces} />
     </Sheet>
   );
 }

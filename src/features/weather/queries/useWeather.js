@@ -1,3 +1,4 @@
+import { useUnhurried } from "../../../shared/hooks/useUnhurried";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import { dataStatus } from "../../../shared/queries/dataStatus";
 import { useSavedQueries } from "../../../shared/queries/savedQueries";
@@ -35,7 +36,7 @@ export function useWeatherStatus(shown, results) {
 }
 
 export function useWeather() {
-  const places = placesOf(usePlace(), usePosition());
+  const places = placesOf(useUnhurried(usePlace), useUnhurried(usePosition));
   const results = useSavedQueries(weatherQueries(places));
   const snapshots = results.map((result) => result.data);
   return useWeatherStatus(placeShown(places, snapshots), results);
