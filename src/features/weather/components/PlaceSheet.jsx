@@ -1,8 +1,9 @@
-import { startTransition, useEffect } from "react";
+import { useEffect } from "react";
 import { View } from "react-native";
 import Copy from "../../../shared/components/basics/Copy";
 import Icon from "../../../shared/components/basics/Icon";
 import { Sheet } from "../../../shared/components/gestures";
+import { useUnhurried } from "../../../shared/hooks/useUnhurried";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import { restoreQueries } from "../../../shared/queries/savedQueries";
 import { placeArea } from "../lib/placeShown";
@@ -24,12 +25,10 @@ function Group({ title, children, ...rest }) {
   );
 }
 
-function CurrentChoice() {
+function CurrentChoice({ manualPlace, follows }) {
   const { t, language } = useLocale();
   const { placeName } = useWeather();
-  const follows = useFollowsReader();
-  const manualPlace = usePlace((choice) => choice.manualPlace);
-  if (!placeName) return null;
+  if (!placeName || !(follows || manualPlace)) return null;
   const detail = follows ? t("places.mode.follows") : placeArea(manualPlace, language);
   return (
     <Group title={t("places.current")} testID="place-current">
@@ -46,12 +45,12 @@ function CurrentChoice() {
 
 function SavedPlaces({ onPick }) {
   const { t } = useLocale();
-  const choice = usePlace();
+  const choice = useUnhurried(usePlace);
   const follows = useFollowsReader();
   const recent = follows ? chosenPlaces(choice).slice(0, MAX_RECENT_PLACES) : choice.earlierPlaces;
   return (
     <>
-      <CurrentChoice />
+      <CurrentChoice manualPlace={choice.manualPlace} follows={follows} />
       {recent.length > 0 && (
         <Group title={t("places.recent")} testID="places-recent">
           {recent.map((place) => (
@@ -71,7 +70,7 @@ export default function PlaceSheet({ onClose }) {
   }, []);
   return (
     <Sheet title={t("places.chooseCity")} onClose={onClose}>
-      <PlacePicker onChosen={() => startTransition(onClose)} Suggestions={SavedPlaces} />
+      <PlacePicker onChosen={onClose} Suggestions={SavedPlaces} />
     </Sheet>
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from "react";
+import { startTransition, useEffect, useRef, useState } from "react";
 import { switchToGps } from "../lib/locate";
 import { placesOf } from "../lib/placeShown";
 import { choosePlace, usePlace } from "../stores/placeStore";
@@ -26,9 +26,12 @@ export function usePlacePicker({ language, onChosen }) {
   }
 
   function finish() {
-    type("");
-    setGps(null);
-    onChosen();
+    // Along with the new place, so that the rows stay still under a second tap.
+    startTransition(() => {
+      type("");
+      setGps(null);
+      onChosen();
+    });
   }
 
   function pick(place) {

@@ -44,7 +44,7 @@ export function useWeather() {
 
 /** False also where location is on but has given nothing, so that a chosen city stands in. */
 export function useFollowsReader() {
-  const wantsTo = usePlace((choice) => choice.locationMode === "gps");
-  const hasPosition = usePosition((saved) => saved.position !== null);
-  return wantsTo && hasPosition;
+  const wantsTo = useUnhurried(usePlace).locationMode === "gps";
+  const { position } = useUnhurried(usePosition);
+  return wantsTo && position !== null;
 }
