@@ -63,6 +63,23 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ["src/**/*.{js,jsx}"],
+    ignores: ["src/shared/components/gestures/**"],
+    rules: {
+      "no-restricted-imports": [
+        "error",
+        {
+          patterns: [
+            {
+              regex: "gestures/|gorhom|reanimated|gesture-handler|draggable-flatlist",
+              message: "Import it from shared/components/gestures, which loads it on demand.",
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
     files: ["*.js", "{server,scripts,bin,deploy,bench,e2e,plugins,test}/**/*.{js,cjs,mjs}"],
     languageOptions: { globals: globals.node, ecmaVersion: "latest" },
     // The plugin's resolver does not read package "exports", which Node itself checks.

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { HOUR } from "../contract/time.js";
-import { eventually, openApp } from "./harness.js";
+import { eventually, openApp, sees } from "./harness.js";
 
 const pathsOf = (requests) => requests.map(({ pathname }) => pathname);
 
@@ -48,6 +48,17 @@ test("the Briefing needs one script, and a sheet brings the second", async (t) =
   await page.getByTestId("briefing-outfit").click();
   await page.getByRole("dialog").waitFor();
   assert.equal(scripts().length, 2);
+});
+
+test("after a failed download of the sheets' script, the next try works", async (t) => {
+  const { page, openTab } = await openApp(t, { device: { serviceWorkers: "block" } });
+  await page.route("**/parts-*.js", (route) => route.abort(), { times: 1 });
+  await openTab("markets");
+  const edit = page.getByRole("button", { name: "Edit assets" });
+  await edit.click();
+  await sees(page, "Couldn't load this part of the app");
+  await edit.click();
+  await page.getByRole("dialog").getByRole("button", { name: "Remove Bitcoin" }).waitFor();
 });
 
 test("the News tab's own feeds are renewed only while it is in front", async (t) => {
