@@ -1,6 +1,7 @@
 import { readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { APP_INPUTS } from "./appInputs.mjs";
+import { compressBuild } from "./compress.mjs";
 import { digestOf, filesUnder, unlessUnchanged } from "./files.mjs";
 import { announce, ROOT, run } from "./run.mjs";
 import { addFont } from "./webFont.mjs";
@@ -35,4 +36,5 @@ export const buildWeb = (output = "dist") =>
     run("npx", ["expo", "export", "--platform", "web", "--output-dir", output]);
     fillPage(output);
     fillServiceWorker(output);
+    compressBuild(output);
   });
