@@ -6,6 +6,8 @@ const PROMISED_DAYS = 60;
 // The marked backend's forecast ends with its fourth day.
 const SURELY_COVERED_MS = 40 * HOUR;
 
+// The weather as observed stands for this long, though the marked day has changed.
+const OBSERVED_MS = HOUR;
 const FIRING_MS = 3 * SECOND;
 
 const isEvening = (id) => id.startsWith("evening");
@@ -162,8 +164,14 @@ export class PromiseWatch {
     );
 
     const isAstray = this.owed.filter(({ excuse }) => ["travel", "clock"].includes(excuse));
+    // The app cannot tell an alarm that a force-stop dropped from a late one, and may show it.
+    const isMadeUp = ({ id, realAt }) =>
+      this.owed.some(
+        (due) => due.id === id && due.excuse === "stopped" && realAt - due.realAt <= 2 * HOUR,
+      );
     const unasked = delivered.filter(
       (each) =>
+        !isMadeUp(each) &&
         !this.owed.some((due) => isOnTime(due, each)) &&
         !isMoved(each) &&
         !isAstray.some(({ id }) => id === each.id),
@@ -173,7 +181,7 @@ export class PromiseWatch {
     const misfits = dressed.filter((each) => {
       const at = each.at + (isEvening(each.id) ? DAY : 0);
       // A text is of its own date, which a journey or a reset clock puts up to a day from the place's.
-      const instants = isMoved(each) ? [at - DAY, at, at + DAY] : [at - lateness - MINUTE, at];
+      const instants = isMoved(each) ? [at - DAY, at, at + DAY] : [at - lateness - OBSERVED_MS, at];
       // One that is already firing cannot be called back.
       const placesThen = [each.realAt - FIRING_MS, each.realAt].map(
         (realAt) => this.places.findLast(({ from }) => from <= realAt).place,

@@ -32,7 +32,7 @@ function Delivery() {
   );
 }
 
-/** The controls come first, so that a preview that grows moves nothing under the finger. */
+/** Each preview stands under its controls, so that it moves nothing under the finger as it grows. */
 export default function NotificationsScreen() {
   const { t } = useLocale();
   const isOn = useSchedule((schedule) => schedule.notifyEnabled);
@@ -46,10 +46,10 @@ export default function NotificationsScreen() {
           <Section title={t("notifications.daysTitle")}>
             <DayRows />
           </Section>
+          {morning && <Preview entry={morning} />}
           <Section title={t("notifications.eveningTitle")}>
             <EveningRows />
           </Section>
-          {morning && <Preview entry={morning} />}
           <Delivery />
         </>
       )}

@@ -90,7 +90,7 @@ describe("with fresh data", () => {
       expect.stringMatching(/^Thunderstorm from 15:00 to 17:00/),
       expect.stringMatching(/^Gusts up to 70 km\/h/),
       expect.stringMatching(/^Showers until 09:00/),
-      "Gazette: Story 0",
+      "Story 0 · Gazette",
     ]);
   });
 
@@ -104,7 +104,7 @@ describe("with fresh data", () => {
   test("without weather: the biggest move either way, and the stories", () => {
     expect(textOf({ changes: { BTC: 2.1, ETH: -4.3, SOL: null }, stories: 1 })).toMatchObject({
       title: "Your briefing is ready",
-      body: "ETH −4.3% · 1 new story\nGazette: Story 0",
+      body: "ETH −4.3% · 1 new story\nStory 0 · Gazette",
     });
   });
 
@@ -127,7 +127,11 @@ describe("with a saved forecast", () => {
       "Your briefing is ready",
       "Berlin, by yesterday's forecast: jacket and umbrella. Rain in the afternoon. Also wear: waterproof shoes.",
     ],
-    ["ru", "Ваша сводка готова", "Берлин, по вчерашнему прогнозу: куртка и зонт. Днём дождь. В дополнение: непромокаемая обувь."],
+    [
+      "ru",
+      "Ваша сводка готова",
+      "Берлин, по вчерашнему прогнозу: куртка и зонт. Днём дождь. В дополнение: непромокаемая обувь.",
+    ],
   ])("in %s", (language, title, body) => {
     expect(textOf({ ...day, language })).toMatchObject({ title, body, hasFigures: false });
   });

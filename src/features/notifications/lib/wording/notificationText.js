@@ -32,9 +32,9 @@ function feelsWords({ current }, { t, temp }) {
   return feelsLikeC === null ? null : t("notifications.feels", { temp: temp(feelsLikeC) });
 }
 
-/** After a feels-like of 29°, "warming to 28°" would read as a mistake. */
-function aheadWords(reading, locale, followsFeels) {
-  if (!followsFeels || !reading.trend) return trendWords(reading, locale);
+/** Next to a feels-like of 29°, "warming to 28°" would read as a mistake. */
+function aheadWords(reading, locale, isBesideFeels) {
+  if (!isBesideFeels || !reading.trend) return trendWords(reading, locale);
   const { direction, tempC } = reading.trend;
   return locale.t(`notifications.airTrend.${direction}`, { temp: locale.temp(tempC) });
 }
@@ -53,7 +53,7 @@ function freshWeather({ reading, advice }, locale) {
   const untoldFeels = feels && !title.text.endsWith(feels) && feels;
   const outlook = dotted(
     untoldFeels,
-    aheadWords(reading, locale, untoldFeels),
+    aheadWords(reading, locale, untoldFeels || advice.notes.some((note) => "feelsC" in note)),
     comparisonWords(reading, locale),
   );
   return { title: title.text, lines: [capitalise(outlook), ...adviceLines(advice, locale, title)] };
@@ -65,7 +65,7 @@ export function morningText(briefing, locale, origin) {
   const fresh = !origin && advice ? freshWeather(briefing, locale) : null;
   const summary = summaryLine({ ...briefing, reading: fresh && reading }, locale);
   const [story] = headlines;
-  const headline = story && `${story.source}: ${story.title}`;
+  const headline = story && dotted(story.title, story.source);
   if (!words && !summary && !headline) return plainText(locale);
 
   const shown = [(words || fresh) && reading, movers[0]?.quote, ...headlines];
