@@ -10,6 +10,7 @@ import { queryClient } from "../src/shared/queries/queryClient";
 import { loadRecords } from "../src/shared/storage/createRecordStore";
 import { changeSettings } from "../src/shared/stores/settingsStore";
 import { hideToast } from "../src/shared/stores/toastStore";
+import { useUnits } from "../src/shared/stores/unitsStore";
 import { loadPhoneStyles, styleWarnings } from "./phoneStyles";
 import { setBackend } from "./standIns/fixedBackend";
 
@@ -77,6 +78,7 @@ beforeEach(async () => {
   await Promise.all([loadRecords(SCREEN_RECORDS), notifier.cancel(), AsyncStorage.clear()]);
   for (const record of SCREEN_RECORDS) record.setState(record.getInitialState());
   changeSettings({ onboarded: true });
+  useUnits.setState({ tempUnit: "C", windUnit: "kph" });
   usePlace.setState({
     locationMode: "manual",
     manualPlace: { name: "Berlin", lat: 52.52, lon: 13.41 },

@@ -11,11 +11,11 @@ const UNMOVED = ["position", "assets", "feeds", "visit", "streak", "unlocks", "n
 const EXPECTED = {
   ...Object.fromEntries(UNMOVED.map((name) => [name, released(name)])),
   general: { language: "ru", appearance: "dark", themeId: "cyberpunk", onboarded: true },
-  units: { tempUnit: "F" },
+  units: { tempUnit: "F", windUnit: "mph" },
   widgets: OLD.widgets,
   categories: { favouriteCategories: OLD.favouriteCategories },
   place: { locationMode: "manual", manualPlace: OLD.manualPlace },
-  outfit: { hoursOut: OLD.hoursOut, comfort: "runsCold" },
+  outfit: { outings: { workday: [OLD.hoursOut], dayOff: [OLD.hoursOut] }, comfort: "runsCold" },
   schedule: {
     notifyEnabled: false,
     notifyTime: "06:45",

@@ -1,5 +1,4 @@
-import { useSyncExternalStore } from "react";
-import { useShallow } from "zustand/react/shallow";
+import { useUnhurried } from "../../../shared/hooks/useUnhurried";
 import { useSettings } from "../../../shared/stores/settingsStore";
 import { useUnits } from "../../../shared/stores/unitsStore";
 import { useAssets } from "../../markets/stores/assetsStore";
@@ -34,4 +33,6 @@ export function watchRecords(listener) {
   return () => stops.forEach((stop) => stop());
 }
 
-export const useRecords = () => useSyncExternalStore(watchRecords, useShallow(currentRecords));
+const ALL_RECORDS = { subscribe: watchRecords, getState: currentRecords };
+
+export const useRecords = () => useUnhurried(ALL_RECORDS);
