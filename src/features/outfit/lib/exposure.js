@@ -13,18 +13,22 @@ export const tenths = (value) => Math.round(value * 10) / 10;
 export const spanOf = ({ wall }) => ({ start: wall, end: wall + HOUR });
 
 /** What riding adds to the wind chill: 3 °C at freezing, 5 at most, and nothing from 24 °C. */
-export const ridingChillC = (feelsLikeC) => clamp(3 - feelsLikeC / 8, 0, 5);
+const ridingChillC = (feelsLikeC) => clamp(3 - feelsLikeC / 8, 0, 5);
 
 /** The hours that `spans` touch, each with the `share` of it that they cover. */
-export const hoursWithin = (spans, hours) =>
-  hours.flatMap((hour) => {
-    const share = sum(spans, (span) => overlap(span, spanOf(hour))) / HOUR;
-    return share ? { ...hour, share } : [];
-  });
+export function hoursWithin(spans, hours) {
+  const [{ start }, { end }] = [spans[0], spans.at(-1)];
+  return hours
+    .filter(({ wall }) => wall + HOUR > start && wall < end)
+    .flatMap((hour) => {
+      const share = sum(spans, (span) => overlap(span, spanOf(hour))) / HOUR;
+      return share ? { ...hour, share } : [];
+    });
+}
 
 /** The forecast as readings at instants: the present, then each later hour. */
-function readingsOf({ wall, current, hours }) {
-  const later = hours.filter((hour) => !hour.isNow && hour.wall > wall);
+function readingsOf({ wall, current, hours }, until) {
+  const later = hours.filter((hour) => hour.wall > wall && hour.wall < until + 2 * HOUR);
   return [{ ...current, wall, isNow: true }, ...later];
 }
 
@@ -55,7 +59,7 @@ function readingAt(wall, readings) {
  * fill `hours`, so the hour that begins at the front door does not count.
  */
 export function exposureOf({ outings }, reading, { travel }) {
-  const readings = readingsOf(reading);
+  const readings = readingsOf(reading, outings.at(-1).end);
   const momentAt = (wall) => {
     const found = readingAt(wall, readings);
     if (!found) return null;
