@@ -60,5 +60,3 @@ export function figureLabel(look, locale) {
   const names = [look.garment, ...look.items].map((id) => nameOf(id, locale));
   return locale.t("outfit.figure", { outfit: names.join(", ") });
 }
-
-export { findingTime } from "./describeTime";

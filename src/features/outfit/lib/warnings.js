@@ -66,18 +66,21 @@ function heavyRain(day) {
   const { plan, reading, exposure } = day;
   const rainy = exposure.hours.filter((hour) => hour.form === "rain" && hour.precipMm > 0);
   const isHeavy = (hour) => hour.precipMm >= HEAVY_FROM_MM_AN_HOUR;
-  const amountMm = amountOf(rainy);
-  const isSoaking = amountMm >= HEAVY_FROM_MM;
+  const likelyMm = amountOf(rainy.filter((hour) => hour.wet));
+  const isSoaking = likelyMm >= HEAVY_FROM_MM;
   if (!isSoaking && !rainy.some(isHeavy)) return null;
 
-  const peak = highest(rainy, (hour) => hour.precipMm);
-  const isLikely = rainy.some((hour) => hour.wet && (isSoaking || isHeavy(hour)));
+  const isLikely = isSoaking || rainy.some((hour) => hour.wet && isHeavy(hour));
+  const peak = highest(
+    isLikely ? rainy.filter((hour) => hour.wet) : rainy,
+    (hour) => hour.precipMm,
+  );
   const spells = spellsWithin("rain", plan.outings, reading);
   const isWhole = isLikely && (isSoaking || spells.every(({ hours }) => hours.every(isHeavy)));
   return {
     kind: isLikely ? "heavyRain" : "heavyShowers",
     ...(isWhole ? { periods: spells, spells } : { at: metAt(peak, day) }),
-    amountMm,
+    amountMm: isLikely ? likelyMm : amountOf(rainy),
     isSoaking,
     mmAnHour: peak.precipMm,
   };

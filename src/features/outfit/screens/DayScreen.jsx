@@ -1,9 +1,8 @@
 import { View } from "react-native";
-import { DAY } from "../../../../contract/time";
 import Copy from "../../../shared/components/basics/Copy";
 import Button from "../../../shared/components/controls/Button";
-import Chips from "../../../shared/components/controls/Chips";
 import ChoiceChips from "../../../shared/components/controls/ChoiceChips";
+import WeekdayChips from "../../../shared/components/controls/WeekdayChips";
 import Section from "../../../shared/components/layout/Section";
 import SubScreen from "../../../shared/components/layout/SubScreen";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
@@ -14,8 +13,6 @@ import OutingList from "../components/OutingList";
 import PresetButtons from "../components/PresetButtons";
 import { PRESETS } from "../lib/outings";
 import { RAIN_GEAR, TRAVELS, useOutfit } from "../stores/outfitStore";
-
-const A_SUNDAY = Date.UTC(2026, 0, 4);
 
 /** Puts other hours in place of the reader's own, which a tap on the toast brings back. */
 function replaceOutings(outings) {
@@ -35,13 +32,8 @@ function toggleWorkday(day) {
 }
 
 function StatedHours({ outings }) {
-  const { t, weekday, shortWeekday } = useLocale();
+  const { t } = useLocale();
   const workdays = useOutfit((record) => record.workdays);
-  const options = WEEKDAYS.map((value) => ({
-    value,
-    label: shortWeekday(A_SUNDAY + value * DAY),
-    spoken: weekday(A_SUNDAY + value * DAY),
-  }));
   return (
     <>
       {Object.keys(outings).map((kind) => (
@@ -53,13 +45,7 @@ function StatedHours({ outings }) {
         />
       ))}
       <Section title={t("outfit.day.workdays")}>
-        <Chips
-          label={t("outfit.day.workdays")}
-          options={options}
-          chosen={workdays}
-          layout="round"
-          onPress={toggleWorkday}
-        />
+        <WeekdayChips label={t("outfit.day.workdays")} chosen={workdays} onPress={toggleWorkday} />
       </Section>
     </>
   );

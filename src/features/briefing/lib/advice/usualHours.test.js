@@ -144,7 +144,7 @@ describe("warnings", () => {
     [{ gustKph: 55 }, "Gusts up to 55 km/h around 14:00"],
     [{ ...WET, gustKph: 55 }, "Gusts up to 55 km/h around 14:00: too strong for an umbrella"],
     [{ ...WET, precipMm: 4 }, "Heavy rain from 14:00 to 15:00: 4 mm an hour"],
-    [{ rainChancePct: 30, precipMm: 6 }, "A downpour possible around 14:00: 6 mm an hour"],
+    [{ rainChancePct: 30, precipMm: 6 }, "Downpour possible around 14:00: 6 mm an hour"],
     [{ ...WET, conditionCode: 95 }, "Thunderstorm from 14:00 to 15:00: stay near shelter"],
     [{ ...WET, conditionCode: 66 }, "Freezing rain and ice from 14:00"],
   ])("%o at 14:00: %s", (values, warning) => {
@@ -311,4 +311,13 @@ test("rain has the size of its day, as the weather gives it", () => {
   expect(wordsOf(advise(heavyAfterMidnight)).at(-1)).toBe("Showers from 21:00");
   const dropsThatAddUp = (n) => ([12, 15].includes(n) ? { ...WET, precipMm: 0.6 } : {});
   expect(wordsOf(advise(dropsThatAddUp)).at(-1)).toMatch(/^Showers from 12:00/);
+});
+
+test("unlikely downpours add nothing to the likely rain's amount", () => {
+  const day = together(during(11, 12, WET), during(14, 17, { rainChancePct: 1, precipMm: 5 }));
+  expect(wordsOf(advise(day))).toEqual([
+    "Jacket and umbrella",
+    "Downpour possible around 14:00: 5 mm an hour",
+    "Showers from 11:00 to 12:00",
+  ]);
 });
