@@ -14,8 +14,6 @@ import VerdictChips from "./VerdictChips";
 
 function Reasons({ advice, day }) {
   const locale = useLocale();
-  // Drawn after the sheet itself, so that opening it is two short tasks.
-  if (!useDeferredValue(true, false)) return null;
   return (
     <Section title={locale.t(`outfit.${day}`)}>
       <View className="gap-4">
@@ -38,6 +36,11 @@ function Reasons({ advice, day }) {
   );
 }
 
+/** Draws its children after the sheet itself, so that opening it is no one long task. */
+function Afterwards({ children }) {
+  return useDeferredValue(true, false) && children;
+}
+
 /** The controls stand above the reasons, so that they keep their place when the reasons change. */
 export default function WhySheet({ advice, day, onClose }) {
   const { t } = useLocale();
@@ -48,12 +51,14 @@ export default function WhySheet({ advice, day, onClose }) {
   };
   return (
     <Sheet title={t("outfit.why.title")} onClose={onClose}>
-      <View className="-mb-3">
-        <VerdictChips />
-        <Learned />
-      </View>
-      <Reasons advice={advice} day={day} />
-      <OutfitSettings onOpen={leaveFor} />
+      <Afterwards>
+        <View className="-mb-3">
+          <VerdictChips />
+          <Learned />
+        </View>
+        <Reasons advice={advice} day={day} />
+        <OutfitSettings onOpen={leaveFor} />
+      </Afterwards>
     </Sheet>
   );
 }
