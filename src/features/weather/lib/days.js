@@ -1,7 +1,7 @@
 import { conditionKind } from "../../../../contract/conditions";
 import { DAY, HOUR } from "../../../../contract/time";
 import { highest, lowest } from "./figures";
-import { fallsAs, FORMS, outlookOf, OVERCAST } from "./precipitation";
+import { fallsAs, outlookOf, OVERCAST } from "./precipitation";
 import { sizesOf } from "./spells";
 
 const FREEZING_RAIN = 67;

@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { useDeferredValue, useMemo } from "react";
 import { View } from "react-native";
 import Sentence from "../../../shared/components/basics/Sentence";
 import Header from "../../../shared/components/layout/Header";
@@ -24,18 +24,23 @@ import { describeAhead } from "../lib/describeWeather";
 import { readWeek } from "../lib/readWeather";
 import { useWeather } from "../queries/useWeather";
 
-function Forecast({ weather, reading, DayOutfit }) {
-  const locale = useLocale();
-  const { t } = locale;
-  const ahead = describeAhead(reading, locale) || null;
-  const { credit, sample } = weather.snapshot;
+function Present({ weather, reading }) {
+  const ahead = describeAhead(reading, useLocale()) || null;
+  return (
+    <View className="gap-3">
+      <CurrentCard weather={weather} reading={reading} />
+      {ahead && <Sentence testID="weather-ahead">{ahead}</Sentence>}
+    </View>
+  );
+}
+
+function Forecast({ reading, snapshot: { credit, sample }, DayOutfit }) {
+  const { t } = useLocale();
+  // Drawn in slices after the present, so that opening the tab or a place is no long task.
+  const isDrawn = useDeferredValue(true, false);
+  if (!isDrawn) return null;
   return (
     <>
-      <PlaceNote weather={weather} />
-      <View className="gap-3">
-        <CurrentCard weather={weather} reading={reading} />
-        {ahead && <Sentence testID="weather-ahead">{ahead}</Sentence>}
-      </View>
       {reading.hours.length > 0 && (
         <Section title={t("weather.nextHours")}>
           <HourlyChart reading={reading} />
@@ -78,7 +83,11 @@ export default function WeatherScreen({ DayOutfit }) {
       <TroubleBar statuses={reading ? [weather] : []} />
       <ScrollBody refreshControl={refresh.control}>
         {reading ? (
-          <Forecast weather={weather} reading={reading} DayOutfit={DayOutfit} />
+          <>
+            <PlaceNote weather={weather} />
+            <Present weather={weather} reading={reading} />
+            <Forecast reading={reading} snapshot={snapshot} DayOutfit={DayOutfit} />
+          </>
         ) : (
           <NoWeather weather={weather} onChooseCity={chooseCity} />
         )}
