@@ -39,7 +39,7 @@ export function joined(spans) {
 }
 
 /** An end at or before the start falls on the next day. */
-export const lengthOf = ({ from, to }) => (timeOfDay(to) - timeOfDay(from) + DAY) % DAY || DAY;
+const lengthOf = ({ from, to }) => (timeOfDay(to) - timeOfDay(from) + DAY) % DAY || DAY;
 
 export const endsNextDay = (outing) => timeOfDay(outing.from) + lengthOf(outing) > DAY;
 

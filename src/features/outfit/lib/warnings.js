@@ -4,7 +4,7 @@ import { amountOf, spellsWithin } from "./wetness";
 
 export const HEAT_FROM_C = 35;
 export const FROSTBITE_FROM_C = -27;
-export const GUSTS_FROM_KPH = { foot: 55, bike: 45 };
+const GUSTS_FROM_KPH = { foot: 55, bike: 45 };
 export const HEAVY_FROM_MM_AN_HOUR = 4;
 export const HEAVY_FROM_MM = 15;
 
