@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { View } from "react-native";
 import Button from "../../../shared/components/controls/Button";
 import Section from "../../../shared/components/layout/Section";
@@ -7,7 +7,7 @@ import { highest, lowest } from "../lib/figures";
 import { NEAR_DAYS } from "../lib/readWeather";
 import DayRow from "./DayRow";
 
-export default function DailyForecast({ reading, DayOutfit }) {
+function DailyForecast({ reading, DayOutfit }) {
   const { t } = useLocale();
   const [showsWeek, setShowsWeek] = useState(false);
   const days = showsWeek ? reading.days : reading.days.slice(0, NEAR_DAYS);
@@ -31,3 +31,5 @@ export default function DailyForecast({ reading, DayOutfit }) {
     </Section>
   );
 }
+
+export default memo(DailyForecast);

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 import Card from "../../../shared/components/basics/Card";
 import Copy from "../../../shared/components/basics/Copy";
@@ -11,7 +12,7 @@ function sunTimes(today, { t, time }) {
   return today?.sunrise && today.sunset ? `${time(today.sunrise)} – ${time(today.sunset)}` : null;
 }
 
-export default function DetailCards({ reading: { current, today } }) {
+function DetailCards({ reading: { current, today } }) {
   const locale = useLocale();
   const { t, wind, percent, number } = locale;
   const known = (value, format) => (value === null || value === undefined ? null : format(value));
@@ -49,3 +50,5 @@ export default function DetailCards({ reading: { current, today } }) {
     </View>
   );
 }
+
+export default memo(DetailCards);

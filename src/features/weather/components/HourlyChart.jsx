@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 import Copy from "../../../shared/components/basics/Copy";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
@@ -87,7 +88,7 @@ function ChartRow({ hours, allHours, labelEvery, width, isCramped }) {
 }
 
 /** The next twelve hours, in as many rows as their figures need. */
-export default function HourlyChart({ reading }) {
+function HourlyChart({ reading }) {
   const { degrees } = useLocale();
   const [width, measure] = useWidth();
   const [figureRoom, measureFigure] = useWidth();
@@ -117,3 +118,5 @@ export default function HourlyChart({ reading }) {
     </View>
   );
 }
+
+export default memo(HourlyChart);
