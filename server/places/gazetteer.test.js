@@ -40,7 +40,7 @@ test("/places answers in the reader's language, and carries both", async (t) => 
 
 test("the city that people mean comes first, however they type it", () => {
   assertFirst({
-    Berlin: ["berlin", " BERLIN ", "Берлин", "Berl"],
+    Berlin: ["berlin", " BERLIN ", "Берлин", "Berl", "10115 Berlin"],
     Moscow: ["Москва", "mo", "Moskva", "Москва, Россия", "Россия, Москва", "Москва, ул. Ленина"],
     "Saint Petersburg": ["Питер", "санкт петербург", "Петербург", "St. Petersburg"],
     Orël: ["Орёл", "Орел", "Орёл".normalize("NFD")],
@@ -48,6 +48,7 @@ test("the city that people mean comes first, however they type it", () => {
     Munich: ["München", "Munchen", "Muenchen"],
     Łódź: ["lodz"],
     York: ["York"],
+    "Salt Lake City": ["Salt Lake"],
     Tokyo: ["東京"],
     Mumbai: ["Bombay"],
   });
@@ -106,6 +107,7 @@ test("an area after the name narrows the search", () => {
   assertFirst(
     {
       Illinois: ["Springfield, Illinois", "Springfield IL", "Springfield, Illi"],
+      California: ["San Jose CA"],
       Maine: ["Portland, ME"],
       Ontario: ["London Ontario", "London, ON", "London, Canada"],
       "North Yorkshire, England": ["Richmond, Yorkshire"],
@@ -124,7 +126,7 @@ test("no two rows read alike", () => {
   for (const text of ["Richmond UK", "Ивановка", "San José, Mexico", "Neustadt"]) {
     for (const lang of LANGUAGES) assertDistinct(text, lang);
   }
-  const holds = (each, lang) => assertDistinct(`${each.names[lang]} ${each.region.code}`, lang);
+  const holds = (each, lang) => assertDistinct(`${each.names[lang]} ${each.region.names.en}`, lang);
   always([anyPlace(), fc.constantFrom(...LANGUAGES)], holds, 2000);
 });
 

@@ -37,7 +37,15 @@ function readRegions() {
     const [code, zone, en, ru] = table.cells(row);
     const iso = code.slice(0, 2);
     const country = inEachLanguage((lang) => COUNTRY_NAMES[lang][iso] ?? countries[lang].of(iso));
-    const words = [en, ru, code, country.en, country.ru, ALSO_CALLED[iso], ALSO_CALLED[code]];
+    const words = [
+      en,
+      ru,
+      code.replace(/\d/g, ""),
+      country.en,
+      country.ru,
+      ALSO_CALLED[iso],
+      ALSO_CALLED[code],
+    ];
     return {
       code,
       zone,
