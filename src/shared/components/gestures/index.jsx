@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { startTransition, useEffect, useState } from "react";
 import { View } from "react-native";
 import { useLocale } from "../../i18n/LocaleProvider";
 import { showToast } from "../../stores/toastStore";
@@ -30,7 +30,9 @@ const onDemand = (name) =>
     const [parts, setParts] = useState(loaded);
     const [hasFailed, setFailed] = useState(false);
     useEffect(() => {
-      if (!parts && !hasFailed) loadParts().then(setParts, () => setFailed(true));
+      // In a transition, React draws in slices, and the libraries start up a piece at a time.
+      const show = (found) => startTransition(() => setParts(found));
+      if (!parts && !hasFailed) loadParts().then(show, () => setFailed(true));
     }, [parts, hasFailed]);
     if (hasFailed) return <LoadFailed onClose={props.onClose} onRetry={() => setFailed(false)} />;
     const Part = parts?.[name];
