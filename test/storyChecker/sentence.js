@@ -27,6 +27,11 @@ function trendIsTrue([, way, temp, time], facts) {
   return isThen && numberIn(temp) > facts.present.tempC && reads(temp, most(ahead(facts), "tempC"));
 }
 
+function gustIsTrue([, gust, time], facts) {
+  const clock = time ? clockAt(time, facts.clock) : facts.present.clock;
+  return facts.between(clock, clock + 1).some((hour) => reads(gust, hour.gustKph));
+}
+
 function comparisonIsTrue([, gap, way], facts) {
   const today = facts.between(8, 20);
   const isSameHour = ({ clock }) => today.some((hour) => hour.clock === clock + 24);
@@ -67,10 +72,7 @@ export const SENTENCE_RULES = [
     /^A (\d+)% chance of (rain|snow) to(day|night)$/,
     ([, chance, form], facts) => chance < 40 && chanceIsTrue(chance, form, ahead(facts)),
   ],
-  [
-    /^Gusts to (\d+) km\/h$/,
-    ([, gust], facts) => ahead(facts).some((hour) => reads(gust, hour.gustKph)),
-  ],
+  [/^Gusts to (\d+) km\/h(?: around (\S+))?$/, gustIsTrue],
   [/^Expect (.+)$/, expectedIsTrue],
   [/^(Strong t|T)hunderstorms/, ({ input }, facts) => stormIsTrue(input, facts, horizonOf(facts))],
   [

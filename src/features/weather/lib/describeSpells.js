@@ -84,11 +84,11 @@ function timedSentence(spells, period, current, locale) {
   return sentence(first && second ? t("weather.say.then", { first, second }) : (first ?? second));
 }
 
-/** For spells whose hours the reader has just been given: only how much they bring. */
+/** For spells whose hours the reader has just been given: only how much they bring, if that is much. */
 function sizeSentence(spells, period, locale) {
-  const sizes = sizesOf(hoursOf(spells)).map((size) =>
-    withAmounts(sizeName(size, locale), [size], locale),
-  );
+  const sizes = sizesOf(hoursOf(spells))
+    .filter((size) => sizeAmount(size, locale))
+    .map((size) => withAmounts(sizeName(size, locale), [size], locale));
   const what = listed(sizes, ` ${locale.t("weather.say.and")} `);
   // The advice and today's row stop at midnight, so a greater size must say how far it runs.
   const passesMidnight = spells.some(({ end }) => end > startOfDay(period.start) + DAY);
@@ -127,8 +127,10 @@ function stormSentence(storms, period, locale) {
 }
 
 function gustSentence(winds, locale) {
-  const gustKph = highest(winds, "gustKph");
-  return gustKph >= GUSTY_FROM_KPH ? sentence(gustWords(gustKph, locale)) : null;
+  const peak = winds.length > 0 && topOf(hoursOf(winds), "gustKph");
+  if (!peak || peak.gustKph < GUSTY_FROM_KPH) return null;
+  const when = !peak.isNow && locale.t("weather.when.around", { start: locale.hour(peak.wall) });
+  return sentence(listed([gustWords(peak.gustKph, locale), when], " "));
 }
 
 /**

@@ -5,8 +5,6 @@ import { FORMS } from "./precipitation";
 import { horizonOf, isEvening, isMorning, notableFeelsLike } from "./temperature";
 import { conditionWords, listed, unmarked } from "./words";
 
-export { conditionWords };
-
 function opening({ current }, { t, temp, language }) {
   const condition = conditionWords(current, language);
   const now = t(condition ? "weather.say.now" : "weather.say.nowPlain", {

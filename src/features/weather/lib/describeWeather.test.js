@@ -74,7 +74,7 @@ test.each([
   ["rain that is over", [[3, 4, RAIN]], 8, "A dry day ahead."],
   ["freezing rain", [[10, 12, { ...RAIN, conditionCode: 66 }]], 8, "Freezing rain from 10:00"],
   ["a storm", [[15, 16, { ...RAIN, conditionCode: 95 }]], 8, "Thunderstorms likely around 15:00."],
-  ["gusts", [[15, 16, { gustKph: 70 }]], 8, "Gusts to 70 km/h."],
+  ["gusts", [[15, 16, { gustKph: 70 }]], 8, "Gusts to 70 km/h around 15:00."],
 ])("tells of %s", (_, rows, at, words) => {
   expect(say(rows, { at })).toContain(words);
 });
