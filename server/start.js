@@ -7,7 +7,6 @@ import { createAnswerCache } from "./http/answerCache.js";
 import { createApp } from "./http/app.js";
 import { gracefulClose } from "./http/gracefulClose.js";
 import { loadGazetteer } from "./places/gazetteer.js";
-import { startSampleSources } from "./samples/sampleSources.js";
 import { readSettings } from "./settings.js";
 import { createFailureLog } from "./sources/failureLog.js";
 
@@ -15,6 +14,10 @@ const WEB_BUILD = fileURLToPath(new URL("../dist", import.meta.url));
 // Readers arrive together. Past Node's default of 511, their connections would be dropped.
 const BACKLOG = 4096;
 const LISTEN_ADVICE = { EADDRINUSE: "the port is taken; set PORT to another" };
+
+// Loaded on demand, since a production server has no use for them or their memory.
+const startSamples = async (options) =>
+  (await import("./samples/sampleSources.js")).startSampleSources(options);
 
 async function listen(app, { host, port }) {
   await app.ready();
@@ -43,7 +46,7 @@ export async function startServer({
   const answers = createAnswerCache(now);
   const config = await watchConfig(settings.configFile, { log, onChange: answers.clear });
   const withNews = useSamples && !settings.weatherUrl && !settings.configFile;
-  const samples = useSamples ? await startSampleSources({ now, withNews }) : null;
+  const samples = useSamples ? await startSamples({ now, withNews }) : null;
   const feedReader = createFeedReader(settings);
   const logFailure = createFailureLog(log, now);
   const gazetteer = loadGazetteer();

@@ -4,7 +4,7 @@ import { SECOND } from "../../contract/time.js";
 import { createSingleFlight } from "../sources/singleFlight.js";
 import { MEGABYTE } from "../sources/units.js";
 
-const MAX_BYTES_PER_ENCODING = 4 * MEGABYTE;
+const MAX_BYTES_PER_ENCODING = 3 * MEGABYTE;
 const ENTRY_OVERHEAD_BYTES = 1000;
 // Below this, compression saves less than it costs.
 const MIN_COMPRESSED_BYTES = 1024;

@@ -1,6 +1,5 @@
 import Fastify from "fastify";
 import { REQUEST_TIMEOUT_MS } from "../../contract/limits.js";
-import { storyPages } from "../samples/storyPages.js";
 import { API_HEADERS } from "./answerCache.js";
 import { apiRoutes } from "./apiRoutes.js";
 import { createErrorHandler, notFound, refuseUnreadableRequest } from "./errorAnswers.js";
@@ -33,6 +32,6 @@ export function createApp(context, webRoot) {
   );
   app.register(apiRoutes, { context });
   app.register(webApp, { root: webRoot });
-  if (context.samples) app.register(storyPages);
+  if (context.samples) app.register(context.samples.storyPages);
   return app;
 }

@@ -4,6 +4,7 @@ import { LANGUAGES } from "../../contract/records/fields.js";
 import { sampleFeed } from "./sampleFeed.js";
 import { sampleForecast } from "./sampleForecast.js";
 import { sampleTicker } from "./sampleTicker.js";
+import { storyPages } from "./storyPages.js";
 
 // The app caches by feed address, so these cannot hold the port, which changes at each start.
 const FEED_ORIGIN = "https://samples.invalid";
@@ -38,6 +39,7 @@ export async function startSampleSources({ now, withNews }) {
       scale: 1,
       ids: Object.fromEntries(catalogue.map(({ symbol }) => [symbol, symbol])),
     }),
+    storyPages,
     categoryFeeds: withNews ? CATEGORY_FEEDS : null,
     /** Where a sample feed's public address really is, or null for any other address. */
     locateFeed: (feedUrl) => (FEED_URLS.has(feedUrl) ? feedUrl.replace(FEED_ORIGIN, url) : null),

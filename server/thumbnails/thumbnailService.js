@@ -6,7 +6,7 @@ import { createSourceCache } from "../sources/sourceCache.js";
 import { MEGABYTE } from "../sources/units.js";
 import { shrink } from "./shrink.js";
 
-const CACHE = { freshMs: DAY, maxBytes: 12 * MEGABYTE, format: AS_BYTES };
+const CACHE = { freshMs: DAY, maxBytes: 8 * MEGABYTE, format: AS_BYTES };
 // AVIF is not asked for: it takes many times longer to decode.
 const WANTED = {
   accept: "image/jpeg, image/webp, image/png, image/*;q=0.5",
