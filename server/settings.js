@@ -78,7 +78,7 @@ export function readSettings(env) {
     port: output.PORT,
     host: output.HOST,
     weatherUrl: output.WEATHER_URL,
-    weatherConcurrency: output.WEATHER_CONCURRENCY,
+    sourceConcurrency: output.WEATHER_CONCURRENCY,
     contact: output.CONTACT,
     configFile: output.CONFIG_FILE,
     feedAllowHosts: output.FEED_ALLOW_HOSTS,

@@ -19,12 +19,12 @@ const isOutage = (error) => error.statusCode >= 500;
  * fresh, and the last good answer while the source is slow or fails in a way that `hides` accepts.
  */
 export function createSourceCache(
-  { freshMs, hides = isOutage, maxCalls, ...storage },
-  { now, sourceTimeoutMs, weatherConcurrency, onFailure },
+  { freshMs, hides = isOutage, ...storage },
+  { now, sourceTimeoutMs, sourceConcurrency, onFailure },
 ) {
   const copies = createCopies(storage);
   const pauses = createPauses(now);
-  const guard = createSourceGuard({ limit: maxCalls ?? weatherConcurrency, now });
+  const guard = createSourceGuard({ limit: sourceConcurrency, now });
   const once = createSingleFlight();
 
   const ageOf = (copy) => (copy ? Math.abs(now() - copy.fetchedAt) : Infinity);
@@ -38,7 +38,7 @@ export function createSourceCache(
     try {
       const value = await withDeadline(sourceTimeoutMs, (signal) => {
         const call = () => load(signal, lastGood);
-        return source || maxCalls ? guard(call, { isRetry: pauses.isTroubled(key) }) : call();
+        return source ? guard(call, { isRetry: pauses.isTroubled(key) }) : call();
       });
       const fetchedAt = now();
       pauses.succeeded(key);
@@ -57,8 +57,8 @@ export function createSourceCache(
   }
 
   /**
-   * Takes `{key, load(signal, lastGood), source, mustAsk}`. Keys with a `source` share its guard.
-   * With `mustAsk`, no copy will do.
+   * Takes `{key, load(signal, lastGood), source, mustAsk}`. Keys that name a `source` all come
+   * from one server, which is guarded as a whole. With `mustAsk`, no copy will do.
    */
   return async function read(wanted) {
     const copy = copies.get(wanted.key);
