@@ -1,10 +1,8 @@
 import { screen, within } from "@testing-library/react-native";
 import { PixelRatio } from "react-native";
 import { button, launch, openTab, press } from "../../../../test/renderedApp";
-import { useUnits } from "../../../shared/stores/unitsStore";
 
 async function openWeather() {
-  useUnits.setState({ tempUnit: "C" });
   await launch();
   await openTab("weather");
 }
