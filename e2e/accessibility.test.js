@@ -106,7 +106,7 @@ test("a sheet slides in, unless motion is reduced", async (t) => {
         if (top < innerHeight) window.tops.add(Math.round(top));
       }).observe(document.body, { subtree: true, attributes: true });
     });
-    await page.getByTestId("briefing-outfit").click();
+    await page.getByRole("button", { name: "Why" }).click();
     await page.waitForFunction(() => [...window.tops].some((top) => top < 160));
     return page.evaluate(() => window.tops.size);
   };
@@ -115,7 +115,7 @@ test("a sheet slides in, unless motion is reduced", async (t) => {
 
 test("a sheet rests at its snap point, and the keyboard stays inside it", async (t) => {
   const { page } = await openApp(t);
-  await page.getByTestId("briefing-outfit").click();
+  await page.getByRole("button", { name: "Why" }).click();
   await sheetAtRest(page);
   const { y } = await page.getByRole("dialog").getByRole("heading").first().boundingBox();
   assert.ok(y > 0.12 * page.viewportSize().height, `the title is at ${y}`);

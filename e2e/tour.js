@@ -70,20 +70,40 @@ export async function tourApp(page, language, visit) {
     await landmark.first().waitFor();
     await visit(name);
   };
+  const row = (name) => page.getByRole("button", { name });
+  const behindRow = async (name, opener, prepare) => {
+    await opener.click();
+    await prepare();
+    await visit(name);
+    await button(page, words.common.back).click();
+  };
 
   await page.getByTestId("briefing-markets").getByText("BTC").waitFor();
   await page.getByTestId("briefing-outfit").waitFor();
   await tab("briefing", page.getByTestId("briefing-news").getByText(/1:/));
-  await sheet("why", page.getByTestId("briefing-outfit"));
+  await sheet("why", button(page, words.outfit.why.open));
+  await page.getByRole("radio", { name: words.outfit.tomorrow }).click();
+  await page.getByRole("radio", { name: words.outfit.tomorrow, checked: true }).waitFor();
+  await visit("tomorrow");
   await tab("weather", page.getByTestId("weather-days"));
+  await sheet("day", page.getByTestId("weather-days").getByRole("button").nth(1));
   await sheet("city", button(page, words.places.changePlace));
   await tab("markets", page.getByTestId("asset"));
   await sheet("assets", button(page, words.markets.edit));
   await tab("news", page.getByTestId("article"));
   await tab("settings", page.getByRole("switch"));
-  await button(page, words.feeds.manage).click();
-  await page.getByLabel(words.feeds.address).waitFor();
-  await visit("feeds");
+  await behindRow("notifications", page.getByTestId("notification-details"), () =>
+    page.getByTestId("notification-preview").waitFor(),
+  );
+  await behindRow("my-day", row(words.outfit.day.title), () =>
+    button(page, words.outfit.day.preset.commute).click(),
+  );
+  await behindRow("wardrobe", row(words.outfit.wardrobe.title), () =>
+    page.getByText(words.outfit.wardrobe.items).waitFor(),
+  );
+  await behindRow("feeds", row(words.feeds.manage), () =>
+    page.getByLabel(words.feeds.address).waitFor(),
+  );
 }
 
 export const OWN_FEEDS = {

@@ -34,7 +34,7 @@ test("setup leads to a briefing, with location refused and a time picked", async
   expect(screen.getByTestId("briefing-outfit")).toHaveTextContent(/Jacket and umbrella/);
   expect(screen.getByTestId("briefing-markets")).toHaveTextContent(/BTC.*ETH.*SOL/);
   expect(screen.getByTestId("briefing-news")).toHaveTextContent(/Story 1/);
-  expect(screen.getByLabelText(/Today's outfit.*jacket and umbrella/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/dressed for the weather: jacket, umbrella/)).toBeOnTheScreen();
 });
 
 test("pulling the Briefing reloads everything, and a failure keeps what is there", async () => {
@@ -66,7 +66,7 @@ test("classes become the theme's styles, and follow a change of appearance", asy
 
 test("the why sheet explains the outfit", async () => {
   await launch();
-  await press(screen.getByTestId("briefing-outfit"));
+  await press(button("Why"));
   expect(screen.getByText("Feels like 5° now")).toBeOnTheScreen();
 });
 
