@@ -182,6 +182,10 @@ export class PromiseWatch {
       const at = each.at + (isEvening(each.id) ? DAY : 0);
       // A text is of its own date, which a journey or a reset clock puts up to a day from the place's.
       const instants = isMoved(each) ? [at - DAY, at, at + DAY] : [at - lateness - OBSERVED_MS, at];
+      // iOS keeps an entry's time on the clock through a journey made days before.
+      if (this.wasUpset(["travel"], each.realAt - 4 * DAY, each.realAt)) {
+        instants.push(at - each.at + each.data?.at);
+      }
       // One that is already firing cannot be called back.
       const placesThen = [each.realAt - FIRING_MS, each.realAt].map(
         (realAt) => this.places.findLast(({ from }) => from <= realAt).place,

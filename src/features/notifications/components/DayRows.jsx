@@ -1,8 +1,7 @@
 import { View } from "react-native";
-import { DAY } from "../../../../contract/time";
-import Chips from "../../../shared/components/controls/Chips";
 import SwitchRow from "../../../shared/components/controls/SwitchRow";
 import TimeRow from "../../../shared/components/controls/TimeRow";
+import WeekdayChips from "../../../shared/components/controls/WeekdayChips";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import { WEEKDAYS } from "../../../shared/lib/wallClock";
 import { toggledKeepingOne } from "../../../shared/storage/fieldRules";
@@ -10,7 +9,6 @@ import { changeSchedule, switchWeekendTime, useSchedule } from "../stores/schedu
 import { showToast } from "../../../shared/stores/toastStore";
 import { WEEKEND } from "../lib/planning/slots";
 
-const A_SUNDAY = Date.UTC(2026, 0, 4);
 // Where seven thumb-sized chips do not fit one line, the week breaks before the weekend.
 const DAY_ROWS = { week: WEEKDAYS.filter((day) => !WEEKEND.includes(day)), weekend: WEEKEND };
 
@@ -21,7 +19,7 @@ function toggleDay(day) {
 }
 
 export default function DayRows() {
-  const { t, weekday } = useLocale();
+  const { t } = useLocale();
   const notifyDays = useSchedule((schedule) => schedule.notifyDays);
   const weekendTime = useSchedule((schedule) => schedule.weekendTime);
   const hasWeekend = WEEKEND.some((day) => notifyDays.includes(day));
@@ -30,16 +28,11 @@ export default function DayRows() {
     <View>
       <View className="flex-row flex-wrap gap-1 py-2">
         {Object.entries(DAY_ROWS).map(([name, days]) => (
-          <Chips
+          <WeekdayChips
             key={name}
             label={t(`notifications.days.${name}`)}
-            options={days.map((day) => ({
-              value: day,
-              label: t(`notifications.day.${day}`),
-              spoken: weekday(A_SUNDAY + day * DAY),
-            }))}
+            days={days}
             chosen={notifyDays}
-            layout="round"
             onPress={toggleDay}
           />
         ))}
