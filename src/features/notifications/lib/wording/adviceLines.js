@@ -27,8 +27,8 @@ function occasionLine(advice, locale) {
 }
 
 /** A line for each warning, then one for the rest of the advice, less what the `outfitTitle` told. */
-export function adviceLines(advice, locale, { told, isCut }) {
-  const outfit = occasionLine(advice, locale) ?? (isCut && outfitHeadline(advice, locale));
+export function adviceLines(advice, locale, { told, isPartial }) {
+  const outfit = occasionLine(advice, locale) ?? (isPartial && outfitHeadline(advice, locale));
   const say = (finding) => unmarked(findingLine(finding, advice, locale));
   const notes = advice.notes.filter((note) => note !== told);
   return [

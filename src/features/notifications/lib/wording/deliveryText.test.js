@@ -94,6 +94,12 @@ describe("with fresh data", () => {
     ]);
   });
 
+  test("what a short title leaves out, the body names", () => {
+    const { title, lines } = textOf({ hour: () => ({ tempC: -15, feelsLikeC: -15, windKph: 45 }) });
+    expect(title).toBe("Heavy coat, windproof");
+    expect(lines.at(-1)).toMatch(/^Heavy coat, hat and gloves, plus windproof layer\./);
+  });
+
   test("it dresses the reader for going out, and leaves out rain that they will not meet", () => {
     const hour = together(during(8, 10, WET), during(11, 24, { feelsLikeC: 20 }));
     const { title, lines } = textOf({ hour, reader: outAt("11:00-17:00") });

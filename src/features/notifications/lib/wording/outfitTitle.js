@@ -1,6 +1,6 @@
 import { capitalise } from "../../../../shared/i18n/createLocale";
 import { findingName } from "../../../outfit/lib/describeFindings";
-import { listOutfit, shortOutfit } from "../../../outfit/lib/describeOutfit";
+import { garmentWords, listOutfit, nameOf, shortOutfit } from "../../../outfit/lib/describeOutfit";
 import { findingTime } from "../../../outfit/lib/describeTime";
 import { listed } from "../../../weather/lib/words";
 
@@ -21,34 +21,44 @@ function timedNames(finding, advice, locale) {
   }));
 }
 
-/** The titles that could be given, the best first. Each names the whole outfit. */
+/** The outfit in the screen's words, then in short ones, which leave out a heavy coat's gloves. */
+function outfitNames(advice, locale) {
+  const isPartial = garmentWords(advice, locale) !== nameOf(advice.garment, locale);
+  return [{ text: listOutfit(advice, locale) }, { text: shortOutfit(advice, locale), isPartial }];
+}
+
+/** The titles that could be given, the best first. */
 function candidates(advice, locale, aside) {
-  const outfits = [listOutfit(advice, locale), shortOutfit(advice, locale)];
+  const outfits = outfitNames(advice, locale);
   const [danger] = advice.warnings;
   if (danger) {
     // The hour of the worst heat, cold or gust is not the only dangerous one.
     const timed = danger.periods ? timedNames(danger, advice, locale) : [];
     const leads = [...timed.map(({ text }) => text), findingName(danger, advice, locale)];
-    return leads.flatMap((lead) => outfits.map((outfit) => ({ text: dotted(lead, outfit) })));
+    return leads.flatMap((lead) =>
+      outfits.map((outfit) => ({ ...outfit, text: dotted(lead, outfit.text) })),
+    );
   }
+  const followedBy = (notes) => (outfit) =>
+    notes.map((note) => ({ ...outfit, ...note, text: dotted(outfit.text, note.text) }));
   const fall = advice.notes.find(({ periods }) => periods);
-  const notes = fall ? timedNames(fall, advice, locale) : [{ text: aside }];
-  return [
-    ...outfits.flatMap((outfit) =>
-      notes.map(({ text, told }) => ({ text: dotted(outfit, text), told })),
-    ),
-    ...outfits.map((text) => ({ text })),
-  ];
+  // Rain is worth shorter names; an aside is not.
+  const withNote = fall
+    ? outfits.flatMap(followedBy(timedNames(fall, advice, locale)))
+    : followedBy([{ text: aside }])(outfits[0]);
+  return [...withNote, ...outfits];
 }
 
 /**
- * `{text, told, isCut}`: the outfit, led by the gravest danger, or followed by the rain or else by
- * `aside`, as far as one line allows. `told` is a note that it leaves nothing to add to.
+ * `{text, told, isPartial}`: the outfit, led by the gravest danger, or followed by the rain or else
+ * by `aside`, as far as one line allows. `told` is a note that it leaves nothing to add to, and
+ * `isPartial` says that some of the outfit cannot be seen in it.
  */
 export function outfitTitle(advice, locale, { frame = (text) => text, aside } = {}) {
   const titles = candidates(advice, locale, aside).map((title) => ({
     ...title,
     text: capitalise(frame(title.text)),
   }));
-  return titles.find(({ text }) => text.length <= LINE_LENGTH) ?? { ...titles.at(-1), isCut: true };
+  const fitting = titles.find(({ text }) => text.length <= LINE_LENGTH);
+  return fitting ?? { ...titles.at(-1), isPartial: true };
 }
