@@ -87,16 +87,21 @@ test("a computer that slept through the time shows no old figures on waking", as
   assert.deepEqual(await shown(), []);
 });
 
-test("a tap closes an open sheet and shows the Briefing", async (t) => {
+test("a tap closes an open sheet and shows the top of the Briefing", async (t) => {
   const { page, skip, openTab, mainSwitch, tap } = await openSettings(t);
   await sees(mainSwitch, "Next: today at 08:00");
+  await page.setViewportSize({ width: 390, height: 600 });
+  await openTab("briefing");
+  await page.getByTestId("briefing-news").scrollIntoViewIfNeeded();
+  const figureTop = async () => (await page.getByTestId("figure").boundingBox())?.y;
+  assert.ok((await figureTop()) < 0);
   await openTab("markets");
   await page.getByRole("button", { name: "Edit assets" }).click();
   await page.getByRole("dialog").waitFor();
   await skip(31 * MINUTE);
   await tap();
   await page.getByRole("dialog").waitFor({ state: "detached" });
-  await page.getByTestId("briefing-outfit").waitFor();
+  await eventually(async () => assert.ok((await figureTop()) > 0));
 });
 
 test("the preview is the next delivery, word for word", async (t) => {

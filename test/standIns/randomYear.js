@@ -131,12 +131,12 @@ function stepsOn(phone, watch) {
 }
 
 /** Resolves to the watch's verdict. */
-export async function liveOneYear({ isExact, steps }, { days = 365, replaced } = {}) {
+export async function liveOneYear({ isExact, steps }, replaced) {
   const phone = new SimulatedPhone({ at: "2027-06-01 12:00", settings: START, replaced });
   phone.os.allowsExactAlarms = isExact;
   const watch = new PromiseWatch(phone, START);
   const act = stepsOn(phone, watch);
-  const end = watch.realNow + days * DAY;
+  const end = watch.realNow + 365 * DAY;
   watch.backend.serve();
   await act.visit();
   for (const pair of steps) {

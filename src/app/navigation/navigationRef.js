@@ -8,6 +8,7 @@ export const navigationRef = createNavigationContainerRef();
 export function showBriefing() {
   if (navigationRef.isReady() && useSettings.getState().onboarded) {
     closeSheets();
-    navigationRef.navigate("Tabs", { screen: "Briefing" }, { pop: true });
+    const params = { tappedAt: Date.now() };
+    navigationRef.navigate("Tabs", { screen: "Briefing", params }, { pop: true });
   }
 }

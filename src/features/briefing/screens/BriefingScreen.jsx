@@ -1,4 +1,5 @@
-import { useNavigation } from "@react-navigation/native";
+import { useNavigation, useRoute } from "@react-navigation/native";
+import { useEffect, useRef } from "react";
 import Header from "../../../shared/components/layout/Header";
 import Notice from "../../../shared/components/dataState/Notice";
 import TroubleBar from "../../../shared/components/dataState/TroubleBar";
@@ -17,10 +18,21 @@ import MoversBlock from "../components/MoversBlock";
 import WeatherBlock from "../components/WeatherBlock";
 import { useBriefing } from "../queries/useBriefing";
 
+/** A tapped notification leads to the advice, wherever the page was left. */
+function useTopOnTap() {
+  const tappedAt = useRoute().params?.tappedAt;
+  const page = useRef(null);
+  useEffect(() => {
+    if (tappedAt) page.current.scrollTo({ y: 0, animated: false });
+  }, [tappedAt]);
+  return page;
+}
+
 export default function BriefingScreen() {
   const { t, date } = useLocale();
   const navigation = useNavigation();
   const { briefing, widgets, weather, markets, news } = useBriefing();
+  const page = useTopOnTap();
   const { reading } = briefing;
   const { day, advice } = useShownAdvice(briefing);
   const refresh = useRefresh([...(widgets.weather ? [weather] : []), markets, news]);
@@ -35,7 +47,7 @@ export default function BriefingScreen() {
         />
       </Header>
       <TroubleBar statuses={[...(reading ? [weather] : []), markets, news]} />
-      <ScrollBody refreshControl={refresh.control}>
+      <ScrollBody ref={page} refreshControl={refresh.control}>
         <Hero advice={advice} dayOfYear={briefing.dayOfYear} />
         {reading && (
           <Advice

@@ -1,13 +1,11 @@
-import { MINUTE } from "../../../../contract/time";
+import { DAY, MINUTE } from "../../../../contract/time";
 import { liveOneYear, randomYears } from "../../../../test/standIns/randomYear";
 
 // `npm run bench notifications` lives through many more.
-const firstYear = () => randomYears(1)[0];
-
 test(
   "a year of chance: none missed, doubled, stale, or of another day or place",
   async () => {
-    const verdict = await liveOneYear(firstYear());
+    const verdict = await liveOneYear(randomYears(1)[0]);
     const { duplicates, stale, missed, unasked, misfits } = verdict;
     expect([duplicates, stale, missed, unasked, misfits]).toEqual([[], [], [], [], []]);
     expect(verdict.mostPending).toBeLessThanOrEqual(64);
@@ -37,7 +35,10 @@ function oneRepeatingTrigger(app) {
 
 test("with one repeating trigger, the watch does find stale figures and other days' outfits", async () => {
   const replaced = { "features/notifications/lib/syncSchedule": oneRepeatingTrigger };
-  const { stale, misfits } = await liveOneYear(firstYear(), { days: 120, replaced });
-  expect(stale.length).toBeGreaterThan(0);
-  expect(misfits.length).toBeGreaterThan(0);
+  const steps = [
+    [{ kind: "near", value: -30 * MINUTE }, { kind: "visit" }],
+    [{ kind: "wait", value: 2.5 * DAY }],
+  ];
+  const { stale, misfits } = await liveOneYear({ steps, isExact: true }, replaced);
+  expect([stale.length, misfits.length]).toEqual([2, 2]);
 });
