@@ -73,6 +73,7 @@ export class AppProcess {
   end() {
     this.isDead = true;
     this.tree?.unmount();
+    for (const path of Object.keys(this.phone.replaced)) jest.dontMock(`../../src/${path}`);
     // The query library's own state is shared with the next process.
     LIBRARIES["@tanstack/react-query"].focusManager.setFocused(undefined);
   }
