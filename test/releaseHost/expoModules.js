@@ -92,6 +92,7 @@ export function expoModules(phone, app) {
       randomUUID,
     },
     ExpoCryptoAES: { EncryptionKey: class {}, SealedData: class {} },
+    ExpoFetchModule: { NativeRequest: class {}, NativeResponse: class {} },
     ExpoLocation: location(phone, app.clock),
     ExpoTaskManager: {
       EVENT_NAME: TASK_EVENT,

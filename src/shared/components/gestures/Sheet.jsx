@@ -73,6 +73,8 @@ export default function Sheet({ title, onClose, scrolls = true, children }) {
                   <BottomSheetScrollView
                     keyboardShouldPersistTaps="handled"
                     automaticallyAdjustKeyboardInsets
+                    // Lets a keyboard scroll a sheet that has no control in it.
+                    tabIndex={0}
                   >
                     <View className="gap-5 px-margin pb-8">{children}</View>
                   </BottomSheetScrollView>
