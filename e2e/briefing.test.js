@@ -36,7 +36,7 @@ test("recorded answers give their own figures", NEEDS_RECORDINGS, async (t) => {
       },
     }),
   });
-  await sees(block(page, "weather"), "Overcast and 17° now, warming to 24°.");
+  await sees(block(page, "weather"), /Overcast and 17° now\. Warming to 24°/);
   await sees(block(page, "outfit"), "Light jacket or sweater");
   await sees(page.getByTestId("day-picture"), /t-shirt/i);
   await sees(block(page, "markets"), /BNB\+3\.3%\$314\.92SOL−2\.6%\$95\.15ETH−1\.6%\$2,511\.71/);

@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { after } from "node:test";
+import { setTimeout } from "node:timers/promises";
 import { launchBrowser } from "../scripts/lib/programs.mjs";
 import { newDevice, savedState } from "./readers.js";
 import { startWorld } from "./world.js";
@@ -8,6 +9,15 @@ const PATIENCE_MS = 20_000;
 
 let browser;
 after(async () => (await browser)?.close());
+
+/** Waits until no request has been under way for a moment, or gives up on one that hangs. */
+async function untilQuiet(underWay) {
+  const deadline = Date.now() + PATIENCE_MS / 2;
+  for (let quietFor = 0; quietFor < 4 && Date.now() < deadline;) {
+    await setTimeout(50);
+    quietFor = underWay.size ? 0 : quietFor + 1;
+  }
+}
 
 /**
  * Opens the web build against its own backend, and closes both with the test, which fails on any
@@ -23,6 +33,11 @@ export async function openApp(test, { fresh = false, device, ...options } = {}) 
   await context.clock.install({ time: world.now() });
   const requests = [];
   context.on("request", (request) => requests.push(new URL(request.url())));
+  const underWay = new Set();
+  context.on("request", (request) => underWay.add(request));
+  for (const end of ["requestfinished", "requestfailed"]) {
+    context.on(end, (request) => underWay.delete(request));
+  }
   const page = await context.newPage();
   const errors = [];
   page.on("pageerror", (error) => errors.push(error));
@@ -44,6 +59,8 @@ export async function openApp(test, { fresh = false, device, ...options } = {}) 
       page.evaluate((key) => JSON.parse(localStorage.getItem(key))?.state, `record:${name}`),
     /** Moves the backend's clock and the page's on together, firing the page's timers. */
     async skip(ms) {
+      // A request that is under way would time out with the jump.
+      await untilQuiet(underWay);
       world.skip(ms);
       await context.clock.fastForward(ms);
     },
@@ -66,7 +83,7 @@ export async function eventually(check) {
       return await check();
     } catch (error) {
       if (Date.now() > deadline) throw error;
-      await new Promise((resolve) => setTimeout(resolve, 50));
+      await setTimeout(50);
     }
   }
 }

@@ -12,9 +12,11 @@ export default function DayOutfit({ reading, day }) {
   const record = useOutfit();
   const advice = useMemo(() => adviseDay(reading, record, day.wall), [reading, record, day.wall]);
   if (!advice) return null;
+  // The sheet's own sentence has just given the hours of rain and snow.
+  const notes = advice.notes.filter(({ kind }) => kind !== "rain" && kind !== "snow");
   return (
     <Section testID="day-outfit" title={occasionWords(advice, locale) ?? locale.t("outfit.title")}>
-      <AdviceBody advice={advice} headline="title" hasPicture={false} />
+      <AdviceBody advice={{ ...advice, notes }} headline="title" hasPicture={false} />
     </Section>
   );
 }

@@ -57,6 +57,7 @@ function gusts(day) {
     at: metAt(peak, day),
     gustKph: gustOf(peak),
     limitKph,
+    spells: spellsWithin("wind", day.plan.outings, day.reading),
     isInRain: gusty.some((hour) => hour.wet === "rain"),
   };
 }

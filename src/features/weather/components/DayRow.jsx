@@ -43,23 +43,25 @@ export default function DayRow({ reading, day, low, high, DayOutfit }) {
   const chance = day.chancePct === null ? "–" : locale.percent(day.chancePct);
   return (
     <>
-      <Touch aria-label={spokenDay(day, locale)} className="justify-center py-2" onPress={open}>
-        <View className="flex-row flex-wrap items-center gap-x-1">
-          <Copy variant="label" className="min-w-scaled-96">
-            {dayName(day, locale)}
-          </Copy>
-          <ConditionIcon code={day.conditionCode} isDay={day.isDay} size={28} palette={palette} />
-          <Range day={day} low={low} high={high} />
-        </View>
-        <View className="flex-row gap-1">
-          <View className="h-scaled-16 justify-center">
-            <Icon name={day.form === "snow" ? "snow" : "drop"} size={13} tone={tone} />
+      <Touch className="justify-center py-2" onPress={open}>
+        <View role="img" aria-label={spokenDay(day, locale)}>
+          <View className="flex-row flex-wrap items-center gap-x-1">
+            <Copy variant="label" className="min-w-scaled-96">
+              {dayName(day, locale)}
+            </Copy>
+            <ConditionIcon code={day.conditionCode} isDay={day.isDay} size={28} palette={palette} />
+            <Range day={day} low={low} high={high} />
           </View>
-          <Copy variant="caption" tone={tone} className="flex-1">
-            {day.isRestOfDay && `${capitalise(locale.t("weather.fromNow"))}: `}
-            {[chance, ...dayNotes(day, locale)].join("\u00a0· ")}
-          </Copy>
-          <Icon name="forward" size={16} tone="muted" />
+          <View className="flex-row gap-1">
+            <View className="h-scaled-16 justify-center">
+              <Icon name={day.form === "snow" ? "snow" : "drop"} size={13} tone={tone} />
+            </View>
+            <Copy variant="caption" tone={tone} className="flex-1">
+              {day.isRestOfDay && `${capitalise(locale.t("weather.fromNow"))}: `}
+              {[chance, ...dayNotes(day, locale)].join("\u00a0· ")}
+            </Copy>
+            <Icon name="forward" size={16} tone="muted" />
+          </View>
         </View>
       </Touch>
       {sheet}

@@ -23,8 +23,10 @@ const ROOM_FOR_DEGREE_SIGN = 1.22;
 
 /** A label that may be wider than its column. One at the chart's edge starts there. */
 const Wide = ({ isAtEdge, ...rest }) => (
-  <View className={`h-scaled-16 w-scaled-72 ${isAtEdge ? "self-start" : ""}`}>
-    <Copy variant="caption" className={isAtEdge ? "" : "text-center"} {...rest} />
+  <View
+    className={`h-scaled-16 w-scaled-72 ${isAtEdge ? "items-start self-start" : "items-center"}`}
+  >
+    <Copy variant="caption" {...rest} />
   </View>
 );
 

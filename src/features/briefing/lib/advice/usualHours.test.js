@@ -183,6 +183,11 @@ describe("warnings", () => {
     expect(warnings(during(22, 23, { gustKph: 70 }), { at: 8 })).toEqual([]);
   });
 
+  test("gusts that are warned of are not told again by the weather sentence", () => {
+    const { toldSpells } = advise(during(18, 23, { gustKph: 70 }));
+    expect(toldSpells.map(({ kind }) => kind)).toEqual(["wind"]);
+  });
+
   test("the gravest is first", () => {
     const all = { ...WET, precipMm: 9, conditionCode: 95, gustKph: 80, feelsLikeC: 36 };
     const kinds = advise(during(14, 15, all)).warnings.map(({ kind }) => kind);
