@@ -144,10 +144,13 @@ export function describeSpells(period, locale, { current, told = [], saysDry = f
   const untold = (...kinds) =>
     spells.filter((spell) => kinds.includes(spell.kind) && !isTold(spell));
   const wet = spells.filter(({ kind }) => FORMS.includes(kind));
-  return [
-    saysDry && !wet.length && drySentence(period, locale),
+  const falls = [
     sizeSentence(wet.filter(isTold), period, locale),
     timedSentence(untold(...FORMS), period, current, locale),
+  ];
+  return [
+    saysDry && !wet.length && drySentence(period, locale),
+    ...(wet.length && isTold(wet[0]) ? falls : falls.reverse()),
     stormSentence(untold("storm"), period, locale),
     gustSentence(untold("wind"), locale),
   ].filter(Boolean);

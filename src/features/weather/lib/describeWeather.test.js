@@ -99,6 +99,15 @@ test("hours that the advice has given are left out", () => {
   expect(text).not.toMatch(/\d:\d/);
 });
 
+test("rain that the advice leaves out is told in its turn", () => {
+  const reading = read([
+    [9, 11, RAIN],
+    [17, 22, RAIN],
+  ]);
+  const text = plain(describeWeather(reading, en, reading.spells.slice(1)));
+  expect(text).toMatch(/from 09:00 to 11:00.*Expect steady rain/);
+});
+
 test("a warm midnight does not crown a freezing day", () => {
   const rows = [
     [-24, 1, { tempC: 3 }],
