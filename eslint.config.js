@@ -4,7 +4,6 @@ const globals = require("globals");
 const HERMES_LACKS = require("./test/releaseHost/hermesLacks.json");
 
 const STANDALONE = ["weather", "outfit", "markets", "news", "streak", "ads"];
-const UNCLASSED = "ActivityIndicator FlatList Image KeyboardAvoidingView ScrollView".split(" ");
 
 // Imports run one way: app → composing features → standalone features → shared → contract ← server.
 const zones = [
@@ -52,14 +51,7 @@ module.exports = defineConfig([
     ignores: ["**/*.{test,web}.{js,jsx}"],
     rules: {
       ...hermesRules,
-      "no-restricted-syntax": [
-        "error",
-        ...hermesCalls,
-        {
-          selector: `JSXOpeningElement[name.name=/^(${UNCLASSED.join("|")})/] > [name.name=/[cC]lassName$/]`,
-          message: "This component ignores classes; see src/shared/styles/classedComponents.js.",
-        },
-      ],
+      "no-restricted-syntax": ["error", ...hermesCalls],
     },
   },
   {

@@ -3,7 +3,8 @@ import { cssToReactNativeRuntimeOptions } from "nativewind/dist/metro/common";
 import { Platform } from "react-native";
 import { cssToReactNativeRuntime } from "react-native-css-interop/dist/css-to-rn";
 import { injectData } from "react-native-css-interop/dist/runtime/native/styles";
-import "../src/shared/styles/classedComponents";
+// NativeWind registers the components that take classes by itself, except under Jest.
+import "react-native-css-interop/dist/runtime/components";
 
 export { warnings as styleWarnings } from "react-native-css-interop/dist/runtime/native/globals";
 

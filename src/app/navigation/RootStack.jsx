@@ -24,12 +24,12 @@ export default function RootStack() {
         {onboarded ? (
           <>
             <Stack.Screen name="Tabs" component={Tabs} />
-            {SCREENS.map(({ name, getScreen }) => (
-              <Stack.Screen key={name} name={name} getComponent={getScreen} />
+            {SCREENS.map(({ name, Screen }) => (
+              <Stack.Screen key={name} name={name} component={Screen} />
             ))}
           </>
         ) : (
-          <Stack.Screen name="Setup" getComponent={() => SetupScreen} />
+          <Stack.Screen name="Setup" component={SetupScreen} />
         )}
       </Stack.Navigator>
     </NavigationContainer>

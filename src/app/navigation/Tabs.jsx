@@ -12,11 +12,11 @@ const InSlices = ({ children }) => useDeferredValue(true, false) && children;
 export default function Tabs() {
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={NO_HEADER}>
-      {TABS.map(({ name, getScreen }, index) => (
+      {TABS.map(({ name, Screen }, index) => (
         <Tab.Screen
           key={name}
           name={name}
-          getComponent={getScreen}
+          component={Screen}
           // The first tab is drawn whole behind the splash screen.
           layout={index === 0 ? undefined : ({ children }) => <InSlices>{children}</InSlices>}
         />

@@ -4,11 +4,11 @@ import NotificationsScreen from "../../features/notifications/screens/Notificati
 import DayScreen from "../../features/outfit/screens/DayScreen";
 import WardrobeScreen from "../../features/outfit/screens/WardrobeScreen";
 
-/** The screens that open over the tabs. A screen's code runs when it is first got. */
+/** The screens that open over the tabs. */
 export const SCREENS = [
-  { name: "Feeds", getScreen: () => FeedsScreen },
-  { name: "Article", getScreen: () => ArticleScreen },
-  { name: "Notifications", getScreen: () => NotificationsScreen },
-  { name: "Day", getScreen: () => DayScreen },
-  { name: "Wardrobe", getScreen: () => WardrobeScreen },
+  { name: "Feeds", Screen: FeedsScreen },
+  { name: "Article", Screen: ArticleScreen },
+  { name: "Notifications", Screen: NotificationsScreen },
+  { name: "Day", Screen: DayScreen },
+  { name: "Wardrobe", Screen: WardrobeScreen },
 ];

@@ -10,11 +10,11 @@ const Weather = () => <WeatherScreen DayOutfit={DayOutfit} />;
 const Markets = () => <MarketsScreen AdSlot={AdSlot} />;
 const News = () => <NewsScreen AdSlot={AdSlot} />;
 
-/** `id` names the icon, the label's key and the testID. A screen's code runs when it is first got. */
+/** `id` names the icon, the label's key and the testID. */
 export const TABS = [
-  { name: "Briefing", id: "briefing", getScreen: () => BriefingScreen },
-  { name: "Weather", id: "weather", getScreen: () => Weather },
-  { name: "Markets", id: "markets", getScreen: () => Markets },
-  { name: "News", id: "news", getScreen: () => News },
-  { name: "Settings", id: "settings", getScreen: () => SettingsScreen },
+  { name: "Briefing", id: "briefing", Screen: BriefingScreen },
+  { name: "Weather", id: "weather", Screen: Weather },
+  { name: "Markets", id: "markets", Screen: Markets },
+  { name: "News", id: "news", Screen: News },
+  { name: "Settings", id: "settings", Screen: SettingsScreen },
 ];

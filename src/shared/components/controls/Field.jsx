@@ -1,10 +1,7 @@
-import { cssInterop } from "nativewind";
 import { TextInput, View } from "react-native";
 import { useTheme } from "../../styles/ThemeProvider";
 import Announced from "../basics/Announced";
 import Copy from "../basics/Copy";
-
-cssInterop(TextInput, { className: "style" });
 
 export default function Field({ label, error, ...rest }) {
   const { palette, scheme } = useTheme();
