@@ -20,7 +20,7 @@ function watchLaunch() {
   }).observe(document, { childList: true, subtree: true });
 }
 
-test("saved advice is drawn before any request, and the pictures do not move it", async (t) => {
+test("saved advice is drawn before any request, and does not move afterwards", async (t) => {
   const { page, skip } = await openApp(t);
   await page.getByTestId("headline").first().waitFor();
   await page.getByTestId("briefing-outfit").waitFor();
@@ -30,7 +30,7 @@ test("saved advice is drawn before any request, and the pictures do not move it"
   await page.addInitScript(watchLaunch);
   await page.goto(url);
 
-  await page.getByRole("img", { name: /outfit/ }).waitFor();
+  await page.getByTestId("figure").waitFor();
   await page.waitForFunction(() => window.wasShown.length >= 3);
   const { wasShown, drawnAt } = await page.evaluate(() => ({
     wasShown: window.wasShown,
@@ -43,9 +43,9 @@ test("saved advice is drawn before any request, and the pictures do not move it"
 test("the Briefing needs one script, and a sheet brings the second", async (t) => {
   const { page, requests } = await openApp(t, { device: { serviceWorkers: "block" } });
   const scripts = () => pathsOf(requests).filter((path) => path.startsWith("/_expo/static/js"));
-  await page.getByRole("img", { name: /outfit/ }).waitFor();
+  await page.getByTestId("figure").waitFor();
   assert.equal(scripts().length, 1);
-  await page.getByTestId("briefing-outfit").click();
+  await page.getByRole("button", { name: "Why" }).click();
   await page.getByRole("dialog").waitFor();
   assert.equal(scripts().length, 2);
 });
