@@ -10,13 +10,12 @@ import { followOnReconnect, followPosition } from "../features/weather/lib/locat
 import { isInFront, onBackground, onForeground } from "../shared/lib/appState";
 import { watchConnectivity } from "../shared/lib/connectivity";
 import { renewPostdated } from "../shared/queries/queryClient";
-import { startClock, tickClock } from "../shared/stores/clockStore";
+import { startClock } from "../shared/stores/clockStore";
 import { useSettings } from "../shared/stores/settingsStore";
 import { keepOffline } from "./keepOffline";
 import { showBriefing } from "./navigation/navigationRef";
 
 function onOpen() {
-  tickClock();
   recordOpen(Date.now());
   recordVisit(Date.now());
   renewPostdated();
@@ -35,9 +34,9 @@ function startUpkeep() {
   sweepCache();
   keepOffline();
   const stops = [
+    startClock(),
     onForeground(onOpen),
     onBackground(onLeave),
-    startClock(),
     watchConnectivity(),
     followOnReconnect(),
     useSettings.subscribe((now, before) => now.language !== before.language && clearNewsCache()),

@@ -1,6 +1,7 @@
 import { createContext, use, useDeferredValue } from "react";
 import { create } from "zustand";
 import { MINUTE } from "../../../contract/time";
+import { onForeground } from "../lib/appState";
 
 const useClock = create(() => ({ now: Date.now() }));
 const NowContext = createContext(null);
@@ -28,5 +29,9 @@ export function startClock() {
     );
   };
   waitForNextMinute();
-  return () => clearTimeout(timer);
+  const stopWatching = onForeground(tickClock);
+  return () => {
+    clearTimeout(timer);
+    stopWatching();
+  };
 }

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 import Svg, { Line, Path } from "react-native-svg";
 import Copy from "../../../shared/components/basics/Copy";
@@ -13,7 +14,7 @@ const FIGURE = 148;
 const RULE = 3;
 
 /** The day's line in a speech bubble, over the figure and the rule that it stands on. */
-export default function Hero({ advice, dayOfYear }) {
+function Hero({ advice, dayOfYear }) {
   const locale = useLocale();
   const { palette } = useTheme();
   const look = advice && lookOf(advice);
@@ -40,3 +41,5 @@ export default function Hero({ advice, dayOfYear }) {
     </View>
   );
 }
+
+export default memo(Hero);

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 import Awaiting from "../../../shared/components/dataState/Awaiting";
 import Copy from "../../../shared/components/basics/Copy";
@@ -6,8 +7,21 @@ import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import Change from "../../markets/components/Change";
 import Block from "./Block";
 
+const Mover = memo(function Mover({ symbol, quote }) {
+  const { price } = useLocale();
+  return (
+    <View className="min-w-[28%] grow rounded-button border border-line px-3 py-2.5">
+      <Copy variant="label">{symbol}</Copy>
+      <Change percent={quote.change24hPct} variant="heading" />
+      <Copy variant="caption" tone="muted">
+        {price(quote.priceUsd)}
+      </Copy>
+    </View>
+  );
+});
+
 export default function MoversBlock({ markets, movers }) {
-  const { t, price } = useLocale();
+  const { t } = useLocale();
   return (
     <Block
       testID="briefing-markets"
@@ -20,16 +34,7 @@ export default function MoversBlock({ markets, movers }) {
         <View className="flex-row flex-wrap gap-2">
           {movers.length === 0 && <Copy tone="muted">{t("briefing.noMovers")}</Copy>}
           {movers.map(({ symbol, quote }) => (
-            <View
-              key={symbol}
-              className="min-w-[28%] grow rounded-button border border-line px-3 py-2.5"
-            >
-              <Copy variant="label">{symbol}</Copy>
-              <Change percent={quote.change24hPct} variant="heading" />
-              <Copy variant="caption" tone="muted">
-                {price(quote.priceUsd)}
-              </Copy>
-            </View>
+            <Mover key={symbol} symbol={symbol} quote={quote} />
           ))}
         </View>
       )}

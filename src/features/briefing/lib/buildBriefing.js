@@ -15,20 +15,25 @@ function partOfDay(wall) {
 const dayOfYear = (wall) =>
   (startOfDay(wall) - Date.UTC(new Date(wall).getUTCFullYear(), 0, 0)) / DAY;
 
+/** The costly half of a briefing: the weather's `reading`, and the `advice` that follows from it. */
+export function readSky({ snapshot, outfit }, now) {
+  const reading = snapshot && readWeather(snapshot, now);
+  return { reading, advice: reading && adviseOutfit(reading, outfit) };
+}
+
 /**
  * The briefing at `now`, from `briefingInputs`.
  * The screen, the notification and its preview all present this one value.
  * A part whose widget is off, or that has no data, is null or empty.
  */
-export function buildBriefing({ snapshot, outfit, assets, quotes, feeds, lastSeenAt }, now) {
+export function buildBriefing(inputs, now, sky = readSky(inputs, now)) {
+  const { assets, quotes, feeds, lastSeenAt } = inputs;
   const wall = deviceWall(now);
-  const reading = snapshot && readWeather(snapshot, now);
   return {
     wall,
     partOfDay: partOfDay(wall),
     dayOfYear: dayOfYear(wall),
-    reading,
-    advice: reading && adviseOutfit(reading, outfit),
+    ...sky,
     movers: topMovers(assets, quotes),
     headlines: pickHeadlines(feeds, now),
     newStories: lastSeenAt ? countArticlesSince(feeds, Date.parse(lastSeenAt), now) : 0,

@@ -3,14 +3,17 @@ import { useNow } from "../../../shared/stores/clockStore";
 import { marketsStatus } from "../../markets/queries/useMarkets";
 import { newsStatus } from "../../news/queries/useNews";
 import { useWeatherStatus } from "../../weather/queries/useWeather";
-import { buildBriefing } from "../lib/buildBriefing";
+import { buildBriefing, readSky } from "../lib/buildBriefing";
 import { useBriefingInputs } from "./useBriefingInputs";
 
 /** The briefing, kept current, with the status of each widget's data. */
 export function useBriefing() {
   const now = useNow();
   const { inputs, widgets, results, configResult } = useBriefingInputs();
-  const briefing = useMemo(() => buildBriefing(inputs, now), [inputs, now]);
+  // Answers come one by one. Prices and news must not have the advice made and drawn again.
+  const { snapshot, outfit } = inputs;
+  const sky = useMemo(() => readSky({ snapshot, outfit }, now), [snapshot, outfit, now]);
+  const briefing = useMemo(() => buildBriefing(inputs, now, sky), [inputs, now, sky]);
   return {
     briefing,
     widgets,

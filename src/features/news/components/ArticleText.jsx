@@ -1,9 +1,10 @@
+import { memo } from "react";
 import { View } from "react-native";
 import Copy from "../../../shared/components/basics/Copy";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import { useNow } from "../../../shared/stores/clockStore";
 
-export default function ArticleText({ article, className }) {
+function ArticleText({ article, className }) {
   const { age } = useLocale();
   const now = useNow();
   return (
@@ -17,3 +18,5 @@ export default function ArticleText({ article, className }) {
     </View>
   );
 }
+
+export default memo(ArticleText);

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 import Copy from "../../../shared/components/basics/Copy";
 import Icon from "../../../shared/components/basics/Icon";
@@ -9,7 +10,7 @@ import { showAdviceFor } from "../stores/shownDayStore";
 import AdviceBody from "./AdviceBody";
 import WhySheet from "./WhySheet";
 
-function DaySwitch({ shown }) {
+const DaySwitch = memo(function DaySwitch({ shown }) {
   const { t } = useLocale();
   return (
     <View role="radiogroup" aria-label={t("outfit.title")} className="shrink flex-row flex-wrap">
@@ -30,7 +31,7 @@ function DaySwitch({ shown }) {
       ))}
     </View>
   );
-}
+});
 
 /** The Briefing's block, for the `day` and `advice` of `useShownAdvice`. */
 export default function Advice({ day, advice, mark, testID }) {

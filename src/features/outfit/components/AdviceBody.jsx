@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 import Copy from "../../../shared/components/basics/Copy";
 import Icon from "../../../shared/components/basics/Icon";
@@ -28,7 +29,7 @@ function FindingLine({ finding, advice, isWarning = false }) {
 }
 
 /** An advice in words: the headline, warnings, what completes the outfit, the picture and notes. */
-export default function AdviceBody({ advice, headline = "display", hasPicture = true }) {
+function AdviceBody({ advice, headline = "display", hasPicture = true }) {
   const locale = useLocale();
   const kit = listKit(advice, locale);
   const stops = hasPicture ? advice.stops : [];
@@ -46,3 +47,5 @@ export default function AdviceBody({ advice, headline = "display", hasPicture = 
     </>
   );
 }
+
+export default memo(AdviceBody);

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useState } from "react";
+import { memo, useEffect, useState } from "react";
 import { View } from "react-native";
 import Card from "../../../shared/components/basics/Card";
 import Copy from "../../../shared/components/basics/Copy";
@@ -49,7 +49,7 @@ function Invitation() {
  * The one thing that the Briefing may ask: the reader's hours on the first day of advice, and how
  * the last outfit felt on the rest of that week.
  */
-export default function AdviceQuestion() {
+function AdviceQuestion() {
   const today = useToday();
   const isLaunched = useIsLaunched();
   const record = useOutfit();
@@ -73,3 +73,5 @@ export default function AdviceQuestion() {
   const isFirstDay = (firstAdvisedOn ?? today) === today;
   return isFirstDay && !outings && !wasInvited ? <Invitation /> : null;
 }
+
+export default memo(AdviceQuestion);
