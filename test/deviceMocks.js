@@ -14,6 +14,7 @@ jest.mock("expo-crypto", () => ({
   digestStringAsync: async (algorithm, text) =>
     require("node:crypto").createHash(algorithm).update(text).digest("hex"),
 }));
+jest.mock("expo-intent-launcher", () => ({ ActivityAction: {}, startActivityAsync: jest.fn() }));
 jest.mock("../src/shared/lib/api", () => require("./standIns/fixedBackend"));
 
 // Hermes has none, so the tests must not lean on Node's.
