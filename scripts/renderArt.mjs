@@ -57,7 +57,7 @@ const MIXES = [
   "raincoat hat gloves boots hood rain snow",
   "windproof hat gloves scarf sunglasses sun wind",
   "shorts sunglasses sunHat sunscreen sun",
-  "umbrella shorts sunscreen waterproofShoes rain",
+  "umbrella shorts sunscreen waterproofShoes",
 ].map((mix) => mix.split(" "));
 const PALETTES = THEME_IDS.flatMap((id) => [paletteOf(id, "light"), paletteOf(id, "dark")]);
 const [LIGHT, DARK] = PALETTES;

@@ -7,7 +7,8 @@ export function lookOf({ garment, wear, warnings, isSnowy }) {
   const warns = (...kinds) => warnings.some(({ kind }) => kinds.includes(kind));
   const rain = wears("umbrella", "raincoat");
   const signs = {
-    rain,
+    // Sunscreen means a dry start, so the umbrella is for later and no rain falls on the figure.
+    rain: rain && !wears(...SUN_GEAR),
     snow: isSnowy,
     storm: warns("storm"),
     ice: warns("ice", "glaze"),

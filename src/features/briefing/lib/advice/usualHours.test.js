@@ -196,6 +196,11 @@ describe("warnings", () => {
 });
 
 describe("head to toe", () => {
+  test("the figure with sunscreen carries the evening's umbrella under a dry sky", () => {
+    const day = together(during(10, 15, { uvIndex: 8, conditionCode: 0 }), during(18, 20, WET));
+    expect(lookOf(advise(day))).toMatchObject({ items: ["umbrella", "sunscreen"], signs: [] });
+  });
+
   test.each([
     ["−7°", always({ feelsLikeC: -7 }), "hat gloves scarf"],
     ["−15°", always({ feelsLikeC: -15 }), "hat gloves scarf boots"],
