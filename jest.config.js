@@ -1,5 +1,5 @@
 const MODULES_AS_SOURCE =
-  "(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@gorhom|nativewind";
+  "(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@gorhom|nativewind|make-plural";
 
 const onPhone = (platform) => ({
   displayName: platform,

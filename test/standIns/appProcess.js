@@ -11,7 +11,7 @@ const LIBRARIES = Object.fromEntries(
     "dayjs/locale/ru",
     "dayjs/plugin/utc",
     "i18next",
-    "intl-pluralrules",
+    "make-plural/cardinals",
     "react",
     "react/jsx-runtime",
     "react-test-renderer",

@@ -1,1 +1,8 @@
-import "intl-pluralrules";
+import { en, ru } from "make-plural/cardinals";
+
+// Only what i18next calls. A full polyfill also starts Intl.NumberFormat, which delays the launch.
+Intl.PluralRules ??= class {
+  constructor(language) {
+    this.select = { en, ru }[language];
+  }
+};
