@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { startTransition, useEffect, useState } from "react";
 
 const closers = new Set();
 
@@ -13,5 +13,7 @@ export function useSheet(Sheet, props) {
     closers.add(close);
     return () => void closers.delete(close);
   }, []);
-  return [isOpen && <Sheet {...props} onClose={() => setOpen(false)} />, () => setOpen(true)];
+  // A transition is drawn in slices.
+  const open = () => startTransition(() => setOpen(true));
+  return [isOpen && <Sheet {...props} onClose={() => setOpen(false)} />, open];
 }

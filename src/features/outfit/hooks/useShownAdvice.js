@@ -1,5 +1,6 @@
 import { useMemo } from "react";
 import { MINUTE } from "../../../../contract/time";
+import { useUnhurried } from "../../../shared/hooks/useUnhurried";
 import { startOfDay } from "../../../shared/lib/wallClock";
 import { useNow } from "../../../shared/stores/clockStore";
 import { adviseTomorrow } from "../lib/adviseOutfit";
@@ -22,8 +23,8 @@ function chosenDay(choice, now, wall) {
  */
 export function useShownAdvice({ reading, advice: today }) {
   const now = useNow();
-  const choice = useShownDay((state) => state.choice);
-  const record = useOutfit();
+  const { choice } = useUnhurried(useShownDay);
+  const record = useUnhurried(useOutfit);
   const chosen = reading && chosenDay(choice, now, reading.wall);
   const wantsTomorrow = chosen ? chosen === "tomorrow" : today?.occasion === "back";
 
