@@ -1,6 +1,7 @@
-import { createContext, use, useDeferredValue, useEffect, useMemo, useState } from "react";
+import { createContext, use, useEffect, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
+import { useUnhurried } from "../hooks/useUnhurried";
 import { onForeground } from "../lib/appState";
 import { deviceUses24Hours } from "../lib/device";
 import { useSettings } from "../stores/settingsStore";
@@ -13,10 +14,9 @@ const LocaleContext = createContext(null);
 export const useLocale = () => use(LocaleContext);
 
 export default function LocaleProvider({ children }) {
-  // Deferred, so that redrawing every screen does not block the tap that asked for it.
-  const language = useDeferredValue(useSettings((settings) => settings.language));
-  const tempUnit = useDeferredValue(useUnits((units) => units.tempUnit));
-  const windUnit = useDeferredValue(useUnits((units) => units.windUnit));
+  // Not useDeferredValue: an urgent pass in mid-switch gets a new `t`, and redraws all at once.
+  const { language } = useUnhurried(useSettings);
+  const { tempUnit, windUnit } = useUnhurried(useUnits);
   const { t } = useTranslation("translation", { i18n, lng: language });
   const [uses24Hours, setUses24Hours] = useState(deviceUses24Hours);
   useEffect(() => onForeground(() => setUses24Hours(deviceUses24Hours())), []);
