@@ -1,13 +1,10 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { useDeferredValue } from "react";
+import InSlices from "../../shared/components/layout/InSlices";
 import { NO_HEADER } from "./noHeader";
 import TabBar from "./TabBar";
 import { TABS } from "./tabTable";
 
 const Tab = createBottomTabNavigator();
-
-/** A tab's first drawing is its longest. Deferred, it is done in slices, and the tap shows at once. */
-const InSlices = ({ children }) => useDeferredValue(true, false) && children;
 
 export default function Tabs() {
   return (

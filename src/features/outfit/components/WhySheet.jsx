@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import { useDeferredValue } from "react";
 import { View } from "react-native";
 import Copy from "../../../shared/components/basics/Copy";
 import Icon from "../../../shared/components/basics/Icon";
 import { Sheet } from "../../../shared/components/gestures";
+import InSlices from "../../../shared/components/layout/InSlices";
 import Section from "../../../shared/components/layout/Section";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import { explainOutfit } from "../lib/explainOutfit";
@@ -36,11 +36,6 @@ function Reasons({ advice, day }) {
   );
 }
 
-/** Draws its children after the sheet itself, so that opening it is no one long task. */
-function Afterwards({ children }) {
-  return useDeferredValue(true, false) && children;
-}
-
 /** The controls stand above the reasons, so that they keep their place when the reasons change. */
 export default function WhySheet({ advice, day, onClose }) {
   const { t } = useLocale();
@@ -51,14 +46,14 @@ export default function WhySheet({ advice, day, onClose }) {
   };
   return (
     <Sheet title={t("outfit.why.title")} onClose={onClose}>
-      <Afterwards>
+      <InSlices>
         <View className="-mb-3">
           <VerdictChips />
           <Learned />
         </View>
         <Reasons advice={advice} day={day} />
         <OutfitSettings onOpen={leaveFor} />
-      </Afterwards>
+      </InSlices>
     </Sheet>
   );
 }

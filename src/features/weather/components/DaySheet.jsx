@@ -1,7 +1,7 @@
-import { useDeferredValue } from "react";
 import Copy from "../../../shared/components/basics/Copy";
 import Sentence from "../../../shared/components/basics/Sentence";
 import { Sheet } from "../../../shared/components/gestures";
+import InSlices from "../../../shared/components/layout/InSlices";
 import Section from "../../../shared/components/layout/Section";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import { describeDay } from "../lib/describeWeather";
@@ -12,15 +12,15 @@ import HourTable from "./HourTable";
 function Hours({ reading, day, DayOutfit }) {
   const locale = useLocale();
   const spells = describeDay(day, reading, locale) || null;
-  // The table lies below the fold, and is drawn in slices once the sheet is up.
-  const showsTable = useDeferredValue(true, false);
   return (
     <>
       {spells && <Sentence testID="day-spells">{spells}</Sentence>}
       {DayOutfit && <DayOutfit reading={reading} day={day} />}
       {day.hours.length > 1 && <DayChart hours={day.hours} />}
       <Section title={locale.t("weather.day.hours")}>
-        {showsTable && <HourTable hours={day.hours} />}
+        <InSlices>
+          <HourTable hours={day.hours} />
+        </InSlices>
       </Section>
     </>
   );

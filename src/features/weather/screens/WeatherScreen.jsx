@@ -1,9 +1,10 @@
-import { useDeferredValue, useMemo } from "react";
+import { useMemo } from "react";
 import { View } from "react-native";
 import Sentence from "../../../shared/components/basics/Sentence";
 import Header from "../../../shared/components/layout/Header";
 import IconButton from "../../../shared/components/controls/IconButton";
 import TroubleBar from "../../../shared/components/dataState/TroubleBar";
+import InSlices from "../../../shared/components/layout/InSlices";
 import Screen from "../../../shared/components/layout/Screen";
 import ScrollBody from "../../../shared/components/layout/ScrollBody";
 import Section from "../../../shared/components/layout/Section";
@@ -36,9 +37,6 @@ function Present({ weather, reading }) {
 
 function Forecast({ reading, snapshot: { credit, sample }, DayOutfit }) {
   const { t } = useLocale();
-  // Drawn in slices after the present, so that opening the tab or a place is no long task.
-  const isDrawn = useDeferredValue(true, false);
-  if (!isDrawn) return null;
   return (
     <>
       {reading.hours.length > 0 && (
@@ -86,7 +84,9 @@ export default function WeatherScreen({ DayOutfit }) {
           <>
             <PlaceNote weather={weather} />
             <Present weather={weather} reading={reading} />
-            <Forecast reading={reading} snapshot={snapshot} DayOutfit={DayOutfit} />
+            <InSlices>
+              <Forecast reading={reading} snapshot={snapshot} DayOutfit={DayOutfit} />
+            </InSlices>
           </>
         ) : (
           <NoWeather weather={weather} onChooseCity={chooseCity} />
