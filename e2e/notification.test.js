@@ -25,6 +25,8 @@ async function openSettings(t, options) {
   });
   const { page } = app;
   await sees(page.getByTestId("briefing-markets"), "ETH");
+  // A feed that came later would change the text in mid-test.
+  await page.getByTestId("headline").first().waitFor();
   await page.evaluate(watchNotifications);
   await app.openTab("settings");
   const shown = () =>
