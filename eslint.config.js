@@ -37,6 +37,15 @@ const hermesCalls = [
   `CallExpression > .callee[property.name!="next"] > CallExpression.object[callee.object.name!="Object"][callee.property.name=${anyOf(ITERATOR_SOURCES)}]`,
 ].map((selector) => ({ selector, message }));
 
+const GESTURES = {
+  regex: "gestures/|gorhom|reanimated|gesture-handler|draggable-flatlist",
+  message: "Import it from shared/components/gestures, which loads it on demand.",
+};
+const ELEMENTS = [
+  { name: "react-native", importNames: ["Text", "View"] },
+  { name: "react-native-svg" },
+].map((path) => ({ ...path, message: "Import it from shared/components/basics/elements." }));
+
 module.exports = defineConfig([
   { ignores: ["**/dist", ".cache", ".expo", "ios", "android", "**/node_modules"] },
   expo,
@@ -56,20 +65,12 @@ module.exports = defineConfig([
   },
   {
     files: ["src/**/*.{js,jsx}"],
-    ignores: ["src/shared/components/gestures/**"],
-    rules: {
-      "no-restricted-imports": [
-        "error",
-        {
-          patterns: [
-            {
-              regex: "gestures/|gorhom|reanimated|gesture-handler|draggable-flatlist",
-              message: "Import it from shared/components/gestures, which loads it on demand.",
-            },
-          ],
-        },
-      ],
-    },
+    ignores: ["**/elements.*", "**/*.test.*"],
+    rules: { "no-restricted-imports": ["error", { paths: ELEMENTS, patterns: [GESTURES] }] },
+  },
+  {
+    files: ["src/shared/components/gestures/**"],
+    rules: { "no-restricted-imports": ["error", { paths: ELEMENTS }] },
   },
   {
     files: ["*.js", "{server,scripts,bin,deploy,bench,e2e,plugins,test}/**/*.{js,cjs,mjs}"],

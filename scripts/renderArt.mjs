@@ -15,22 +15,13 @@ const ROOT = fileURLToPath(new URL("..", import.meta.url));
 const IMAGES = "src/shared/assets/images";
 const SHEETS = ".cache/art";
 
-// The art uses only elements that have a twin in the browser's SVG.
-const TWINS = {
-  "react-native": { View: ({ children }) => children },
-  "react-native-svg": {
-    __esModule: true,
-    default: "svg",
-    G: "g",
-    Path: "path",
-    Circle: "circle",
-    Ellipse: "ellipse",
-  },
-};
+const ENDINGS = [".web.jsx", ".js", ".jsx"];
 
+/** One of the app's modules as the web build has it. */
 function load(name, from = ROOT) {
-  if (!name.startsWith(".")) return TWINS[name] ?? createRequire(import.meta.url)(name);
-  const file = [".js", ".jsx"].map((ending) => resolve(from, name + ending)).find(existsSync);
+  if (name === "react-native") return load("react-native-web");
+  if (!name.startsWith(".")) return createRequire(import.meta.url)(name);
+  const file = ENDINGS.map((ending) => resolve(from, name + ending)).find(existsSync);
   const { code } = transformFileSync(file, { configFile: false, presets: ["babel-preset-expo"] });
   const exports = {};
   compileFunction(code, ["exports", "require"])(exports, (next) => load(next, dirname(file)));

@@ -1,7 +1,8 @@
 import { StatusBar } from "expo-status-bar";
 import { vars } from "nativewind";
 import { createContext, use, useDeferredValue, useMemo } from "react";
-import { useColorScheme, View } from "react-native";
+import { useColorScheme } from "react-native";
+import { View } from "../components/basics/elements";
 import TapShield from "../components/basics/TapShield";
 import { useSettings } from "../stores/settingsStore";
 import { paletteOf } from "./themes";

@@ -1,5 +1,5 @@
-import { View } from "react-native";
 import Copy from "../../../shared/components/basics/Copy";
+import { View } from "../../../shared/components/basics/elements";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 
 /** The one place an ad appears. It is a fixed box: the product takes no ad service. */

@@ -1,5 +1,5 @@
 import { memo } from "react";
-import { View } from "react-native";
+import { View } from "../../../shared/components/basics/elements";
 import Awaiting from "../../../shared/components/dataState/Awaiting";
 import Copy from "../../../shared/components/basics/Copy";
 import DataMark from "../../../shared/components/dataState/DataMark";

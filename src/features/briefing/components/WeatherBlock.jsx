@@ -1,5 +1,5 @@
 import { memo } from "react";
-import { View } from "react-native";
+import { View } from "../../../shared/components/basics/elements";
 import Sentence from "../../../shared/components/basics/Sentence";
 import { useSheet } from "../../../shared/hooks/useSheet";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";

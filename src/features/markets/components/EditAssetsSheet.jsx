@@ -1,7 +1,8 @@
 import { selectionAsync } from "expo-haptics";
-import { Pressable, View } from "react-native";
+import { Pressable } from "react-native";
 import { MAX_TRACKED_ASSETS } from "../../../../contract/limits";
 import Copy from "../../../shared/components/basics/Copy";
+import { View } from "../../../shared/components/basics/elements";
 import Icon from "../../../shared/components/basics/Icon";
 import IconButton from "../../../shared/components/controls/IconButton";
 import Section from "../../../shared/components/layout/Section";

@@ -1,5 +1,5 @@
-import { View } from "react-native";
 import { create } from "zustand";
+import { View } from "../../../shared/components/basics/elements";
 import Button from "../../../shared/components/controls/Button";
 import Card from "../../../shared/components/basics/Card";
 import Copy from "../../../shared/components/basics/Copy";

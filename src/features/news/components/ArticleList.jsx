@@ -1,4 +1,5 @@
-import { FlatList, View } from "react-native";
+import { FlatList } from "react-native";
+import { View } from "../../../shared/components/basics/elements";
 import { useConfigQuery } from "../../../shared/queries/configQuery";
 import ArticleRow from "./ArticleRow";
 

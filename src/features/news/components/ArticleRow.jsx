@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo, useState } from "react";
-import { Image, View } from "react-native";
+import { Image } from "react-native";
+import { View } from "../../../shared/components/basics/elements";
 import Touch from "../../../shared/components/basics/Touch";
 import { openArticle } from "../lib/openArticle";
 import { thumbnailUrl } from "../queries/newsCalls";

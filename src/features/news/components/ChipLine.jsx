@@ -1,4 +1,5 @@
-import { ScrollView, View } from "react-native";
+import { ScrollView } from "react-native";
+import { View } from "../../../shared/components/basics/elements";
 import Chips from "../../../shared/components/controls/Chips";
 
 /** One line of chips that scrolls sideways. */

@@ -1,6 +1,6 @@
 import { useRef, useState } from "react";
-import { View } from "react-native";
 import Copy from "../../../shared/components/basics/Copy";
+import { View } from "../../../shared/components/basics/elements";
 import Field from "../../../shared/components/controls/Field";
 import { Swipeable } from "../../../shared/components/gestures";
 import Icon from "../../../shared/components/basics/Icon";

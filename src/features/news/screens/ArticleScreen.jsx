@@ -1,10 +1,11 @@
 import { useFocusEffect, useNavigation, useRoute } from "@react-navigation/native";
 import { useCallback, useRef, useState } from "react";
-import { BackHandler, View } from "react-native";
+import { BackHandler } from "react-native";
 import { WebView } from "react-native-webview";
 import * as v from "valibot";
 import { webUrl } from "../../../../contract/records/fields";
 import Copy from "../../../shared/components/basics/Copy";
+import { View } from "../../../shared/components/basics/elements";
 import IconButton from "../../../shared/components/controls/IconButton";
 import Notice from "../../../shared/components/dataState/Notice";
 import Screen from "../../../shared/components/layout/Screen";

@@ -1,5 +1,5 @@
-import { View } from "react-native";
 import { MAX_CUSTOM_FEEDS } from "../../../../contract/limits";
+import { View } from "../../../shared/components/basics/elements";
 import { GestureRoot } from "../../../shared/components/gestures";
 import Notice from "../../../shared/components/dataState/Notice";
 import Section from "../../../shared/components/layout/Section";

@@ -1,5 +1,6 @@
-import { Image, View } from "react-native";
+import { Image } from "react-native";
 import Copy from "../../../shared/components/basics/Copy";
+import { View } from "../../../shared/components/basics/elements";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 
 const APP_ICON = require("../../../shared/assets/images/favicon.png");

@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { View } from "../../../shared/components/basics/elements";
 import SwitchRow from "../../../shared/components/controls/SwitchRow";
 import TimeRow from "../../../shared/components/controls/TimeRow";
 import WeekdayChips from "../../../shared/components/controls/WeekdayChips";

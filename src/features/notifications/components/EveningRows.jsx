@@ -1,5 +1,5 @@
-import { View } from "react-native";
 import Copy from "../../../shared/components/basics/Copy";
+import { View } from "../../../shared/components/basics/elements";
 import SwitchRow from "../../../shared/components/controls/SwitchRow";
 import TimeRow from "../../../shared/components/controls/TimeRow";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";

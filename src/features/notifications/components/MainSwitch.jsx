@@ -1,4 +1,5 @@
-import { Platform, View } from "react-native";
+import { Platform } from "react-native";
+import { View } from "../../../shared/components/basics/elements";
 import SwitchRow from "../../../shared/components/controls/SwitchRow";
 import Notice from "../../../shared/components/dataState/Notice";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";

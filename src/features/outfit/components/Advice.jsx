@@ -1,6 +1,6 @@
 import { memo } from "react";
-import { View } from "react-native";
 import Copy from "../../../shared/components/basics/Copy";
+import { View } from "../../../shared/components/basics/elements";
 import Icon from "../../../shared/components/basics/Icon";
 import Touch from "../../../shared/components/basics/Touch";
 import { useSheet } from "../../../shared/hooks/useSheet";

@@ -1,6 +1,6 @@
 import { memo } from "react";
-import { View } from "react-native";
 import Copy from "../../../shared/components/basics/Copy";
+import { View } from "../../../shared/components/basics/elements";
 import Icon from "../../../shared/components/basics/Icon";
 import Sentence from "../../../shared/components/basics/Sentence";
 import { capitalise } from "../../../shared/i18n/createLocale";

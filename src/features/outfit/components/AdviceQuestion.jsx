@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo, useEffect, useState } from "react";
-import { View } from "react-native";
 import Card from "../../../shared/components/basics/Card";
 import Copy from "../../../shared/components/basics/Copy";
+import { View } from "../../../shared/components/basics/elements";
 import IconButton from "../../../shared/components/controls/IconButton";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import { useIsLaunched } from "../../../shared/stores/launchStore";

@@ -1,5 +1,5 @@
-import { View } from "react-native";
 import Copy from "../../../shared/components/basics/Copy";
+import { View } from "../../../shared/components/basics/elements";
 import Icon from "../../../shared/components/basics/Icon";
 import Touch from "../../../shared/components/basics/Touch";
 import Button from "../../../shared/components/controls/Button";

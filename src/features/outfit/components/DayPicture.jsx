@@ -1,5 +1,5 @@
-import { View } from "react-native";
 import Copy from "../../../shared/components/basics/Copy";
+import { View } from "../../../shared/components/basics/elements";
 import Icon from "../../../shared/components/basics/Icon";
 import { capitalise } from "../../../shared/i18n/createLocale";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";

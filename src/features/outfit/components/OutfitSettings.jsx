@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { View } from "react-native";
+import { View } from "../../../shared/components/basics/elements";
 import Row from "../../../shared/components/controls/Row";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import { timeOfDay } from "../../../shared/lib/wallClock";

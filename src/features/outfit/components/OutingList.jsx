@@ -1,5 +1,5 @@
-import { View } from "react-native";
 import Copy from "../../../shared/components/basics/Copy";
+import { View } from "../../../shared/components/basics/elements";
 import Button from "../../../shared/components/controls/Button";
 import IconButton from "../../../shared/components/controls/IconButton";
 import TimePicker from "../../../shared/components/controls/TimePicker";

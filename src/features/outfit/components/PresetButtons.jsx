@@ -1,5 +1,5 @@
-import { View } from "react-native";
 import Copy from "../../../shared/components/basics/Copy";
+import { View } from "../../../shared/components/basics/elements";
 import Touch from "../../../shared/components/basics/Touch";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import { PRESETS } from "../lib/outings";

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { View } from "react-native";
 import Copy from "../../../shared/components/basics/Copy";
+import { View } from "../../../shared/components/basics/elements";
 import Icon from "../../../shared/components/basics/Icon";
 import { Sheet } from "../../../shared/components/gestures";
 import InSlices from "../../../shared/components/layout/InSlices";

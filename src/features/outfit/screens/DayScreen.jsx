@@ -1,5 +1,5 @@
-import { View } from "react-native";
 import Copy from "../../../shared/components/basics/Copy";
+import { View } from "../../../shared/components/basics/elements";
 import Button from "../../../shared/components/controls/Button";
 import ChoiceChips from "../../../shared/components/controls/ChoiceChips";
 import WeekdayChips from "../../../shared/components/controls/WeekdayChips";

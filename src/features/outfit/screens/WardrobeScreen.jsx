@@ -1,5 +1,5 @@
-import { View } from "react-native";
 import Copy from "../../../shared/components/basics/Copy";
+import { View } from "../../../shared/components/basics/elements";
 import ChoiceChips from "../../../shared/components/controls/ChoiceChips";
 import SwitchRow from "../../../shared/components/controls/SwitchRow";
 import Section from "../../../shared/components/layout/Section";

@@ -1,8 +1,8 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { useEffect, useRef, useState } from "react";
-import { View } from "react-native";
 import { LANGUAGES } from "../../../../contract/records/fields";
 import Copy from "../../../shared/components/basics/Copy";
+import { View } from "../../../shared/components/basics/elements";
 import Header from "../../../shared/components/layout/Header";
 import Row from "../../../shared/components/controls/Row";
 import Screen from "../../../shared/components/layout/Screen";

@@ -1,6 +1,7 @@
-import { Keyboard, View } from "react-native";
+import { Keyboard } from "react-native";
 import { LANGUAGES } from "../../../../contract/records/fields";
 import Copy from "../../../shared/components/basics/Copy";
+import { View } from "../../../shared/components/basics/elements";
 import Icon from "../../../shared/components/basics/Icon";
 import ChoiceChips from "../../../shared/components/controls/ChoiceChips";
 import TimeRow from "../../../shared/components/controls/TimeRow";

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from "react";
-import { BackHandler, Platform, useWindowDimensions, View } from "react-native";
+import { BackHandler, Platform, useWindowDimensions } from "react-native";
+import { View } from "../../../shared/components/basics/elements";
 import Button from "../../../shared/components/controls/Button";
 import Copy from "../../../shared/components/basics/Copy";
 import IconButton from "../../../shared/components/controls/IconButton";

@@ -1,6 +1,5 @@
-import { View } from "react-native";
-import Svg, { Path } from "react-native-svg";
 import Copy from "../../../shared/components/basics/Copy";
+import { Path, Svg, View } from "../../../shared/components/basics/elements";
 import Touch from "../../../shared/components/basics/Touch";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import { useStreak } from "../stores/streakStore";

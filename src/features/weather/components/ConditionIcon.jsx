@@ -1,8 +1,6 @@
 import { memo } from "react";
-import { View } from "react-native";
-import Svg, { G, Path } from "react-native-svg";
-
 import { conditionKind } from "../../../../contract/conditions";
+import { G, Path, Svg, View } from "../../../shared/components/basics/elements";
 import ConditionLight from "./ConditionLight";
 import ConditionMarks from "./ConditionMarks";
 import { conditionTones } from "./ConditionTones";

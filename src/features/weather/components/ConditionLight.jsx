@@ -1,4 +1,4 @@
-import { Circle, Path } from "react-native-svg";
+import { Circle, Path } from "../../../shared/components/basics/elements";
 
 const RAYS =
   "M24 4V7.5M24 40.5V44M4 24H7.5M40.5 24H44M9.9 9.9L12.3 12.3M35.7 35.7L38.1 38.1M9.9 38.1L12.3 35.7M35.7 12.3L38.1 9.9";

@@ -1,4 +1,4 @@
-import { Path } from "react-native-svg";
+import { Path } from "../../../shared/components/basics/elements";
 
 // What hangs under the cloud, left to right; more marks mean heavier weather.
 const ROWS = {

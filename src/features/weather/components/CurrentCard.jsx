@@ -1,7 +1,7 @@
 import { LinearGradient } from "expo-linear-gradient";
-import { View } from "react-native";
 import { conditionText } from "../../../../contract/conditions";
 import Copy from "../../../shared/components/basics/Copy";
+import { View } from "../../../shared/components/basics/elements";
 import { capitalise } from "../../../shared/i18n/createLocale";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import { useTheme } from "../../../shared/styles/ThemeProvider";

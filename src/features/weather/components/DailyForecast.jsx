@@ -1,5 +1,5 @@
 import { memo, useState } from "react";
-import { View } from "react-native";
+import { View } from "../../../shared/components/basics/elements";
 import Button from "../../../shared/components/controls/Button";
 import Section from "../../../shared/components/layout/Section";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";

@@ -1,7 +1,6 @@
-import { View } from "react-native";
-import Svg, { Path } from "react-native-svg";
 import Card from "../../../shared/components/basics/Card";
 import Copy from "../../../shared/components/basics/Copy";
+import { Path, Svg, View } from "../../../shared/components/basics/elements";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import { useTheme } from "../../../shared/styles/ThemeProvider";
 import { highest, lowest } from "../lib/figures";

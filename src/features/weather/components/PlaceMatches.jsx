@@ -1,6 +1,6 @@
-import { View } from "react-native";
 import { MAX_PLACE_RESULTS } from "../../../../contract/records/place";
 import Copy from "../../../shared/components/basics/Copy";
+import { View } from "../../../shared/components/basics/elements";
 import Notice from "../../../shared/components/dataState/Notice";
 import { useAnnouncement } from "../../../shared/hooks/useAnnouncement";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";

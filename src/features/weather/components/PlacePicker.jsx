@@ -1,7 +1,8 @@
 import { useImperativeHandle } from "react";
-import { Linking, Platform, View } from "react-native";
+import { Linking, Platform } from "react-native";
 import { MAX_PLACE_QUERY } from "../../../../contract/limits";
 import Announced from "../../../shared/components/basics/Announced";
+import { View } from "../../../shared/components/basics/elements";
 import Button from "../../../shared/components/controls/Button";
 import Field from "../../../shared/components/controls/Field";
 import Row from "../../../shared/components/controls/Row";

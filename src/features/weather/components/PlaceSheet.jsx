@@ -1,6 +1,6 @@
 import { useEffect } from "react";
-import { View } from "react-native";
 import Copy from "../../../shared/components/basics/Copy";
+import { View } from "../../../shared/components/basics/elements";
 import Icon from "../../../shared/components/basics/Icon";
 import { Sheet } from "../../../shared/components/gestures";
 import { useUnhurried } from "../../../shared/hooks/useUnhurried";

@@ -1,4 +1,4 @@
-import Svg, { Circle, Path } from "react-native-svg";
+import { Circle, Path, Svg } from "../../../shared/components/basics/elements";
 import { useTheme } from "../../../shared/styles/ThemeProvider";
 import { highest, lowest, topOf } from "../lib/figures";
 

@@ -1,5 +1,5 @@
 import { useMemo } from "react";
-import { View } from "react-native";
+import { View } from "../../../shared/components/basics/elements";
 import Sentence from "../../../shared/components/basics/Sentence";
 import Header from "../../../shared/components/layout/Header";
 import IconButton from "../../../shared/components/controls/IconButton";

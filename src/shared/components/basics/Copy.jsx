@@ -1,4 +1,4 @@
-import { Text } from "react-native";
+import { Text } from "./elements";
 
 const VARIANTS = {
   figure: "font-bold text-figure",

@@ -1,6 +1,6 @@
 import { memo } from "react";
-import Svg, { Path } from "react-native-svg";
 import { useTheme } from "../../styles/ThemeProvider";
+import { Path, Svg } from "./elements";
 import { ICON_PATHS } from "./iconPaths";
 
 const STROKE = { strokeWidth: 1.8, strokeLinecap: "round", strokeLinejoin: "round" };

@@ -1,5 +1,5 @@
-import { Text } from "react-native";
 import Copy from "./Copy";
+import { Text } from "./elements";
 
 /** One of the app's own sentences, with its *key words* in the accent. Not for text from feeds. */
 export default function Sentence({ children, ...rest }) {

@@ -1,5 +1,5 @@
-import { View } from "react-native";
 import { create } from "zustand";
+import { View } from "./elements";
 
 const DOUBLE_TAP_MS = 350;
 const SIZE = 48;

@@ -1,7 +1,7 @@
-import { View } from "react-native";
 import { useStore } from "zustand";
 import { useLocale } from "../../i18n/LocaleProvider";
 import Copy from "../basics/Copy";
+import { View } from "../basics/elements";
 import Chips from "./Chips";
 
 /** One choice among `values` for a record's `field`. `words` holds its `label` and each value's. */

@@ -1,7 +1,8 @@
-import { TextInput, View } from "react-native";
+import { TextInput } from "react-native";
 import { useTheme } from "../../styles/ThemeProvider";
 import Announced from "../basics/Announced";
 import Copy from "../basics/Copy";
+import { View } from "../basics/elements";
 
 export default function Field({ label, error, ...rest }) {
   const { palette, scheme } = useTheme();

@@ -1,5 +1,5 @@
-import { View } from "react-native";
 import Copy from "../basics/Copy";
+import { View } from "../basics/elements";
 import Icon from "../basics/Icon";
 import Touch from "../basics/Touch";
 

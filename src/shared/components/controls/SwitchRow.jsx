@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { View } from "../basics/elements";
 import Row from "./Row";
 
 /** The whole row is the switch, which makes a larger target than the system's own. */

@@ -1,5 +1,5 @@
-import { View } from "react-native";
 import { useLocale } from "../../i18n/LocaleProvider";
+import { View } from "../basics/elements";
 import Notice from "./Notice";
 
 /** Stands where a block has nothing to show: still bars while it loads, else the retry card. */

@@ -1,10 +1,10 @@
 import { useIsFocused } from "@react-navigation/native";
-import { View } from "react-native";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useLocale } from "../../i18n/LocaleProvider";
 import { useIsOnline } from "../../lib/connectivity";
 import { useNow } from "../../stores/clockStore";
 import Copy from "../basics/Copy";
+import { View } from "../basics/elements";
 
 function useTrouble(statuses) {
   const { t, moment } = useLocale();

@@ -1,9 +1,10 @@
 import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import { Modal, View } from "react-native";
+import { Modal } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useLocale } from "../../i18n/LocaleProvider";
 import { ThemeSurface } from "../../styles/ThemeProvider";
+import { View } from "../basics/elements";
 import AboveKeyboard from "../layout/AboveKeyboard";
 import Header from "../layout/Header";
 import IconButton from "../controls/IconButton";

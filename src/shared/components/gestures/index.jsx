@@ -1,7 +1,7 @@
 import { startTransition, useEffect, useState } from "react";
-import { View } from "react-native";
 import { useLocale } from "../../i18n/LocaleProvider";
 import { showToast } from "../../stores/toastStore";
+import { View } from "../basics/elements";
 import Notice from "../dataState/Notice";
 
 // The animation libraries are nearly half of the app's code, so they load on demand. Keep this the

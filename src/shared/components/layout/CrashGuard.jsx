@@ -1,7 +1,7 @@
 import { Component } from "react";
-import { View } from "react-native";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useLocale } from "../../i18n/LocaleProvider";
+import { View } from "../basics/elements";
 import Notice from "../dataState/Notice";
 
 function Apology({ onRetry }) {

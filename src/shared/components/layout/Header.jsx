@@ -1,5 +1,5 @@
-import { View } from "react-native";
 import Copy from "../basics/Copy";
+import { View } from "../basics/elements";
 
 export default function Header({ above, title, leading, children }) {
   return (

@@ -1,5 +1,5 @@
-import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { View } from "../basics/elements";
 import AboveKeyboard from "./AboveKeyboard";
 
 /** The page, clear of the status bar. One that stands `alone`, without tabs, may hold a form. */

@@ -1,4 +1,5 @@
-import { ScrollView, View } from "react-native";
+import { ScrollView } from "react-native";
+import { View } from "../basics/elements";
 
 export default function ScrollBody({ children, ...rest }) {
   return (

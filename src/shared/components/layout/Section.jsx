@@ -1,5 +1,5 @@
-import { View } from "react-native";
 import Copy from "../basics/Copy";
+import { View } from "../basics/elements";
 
 /** A small grey label over its content; `aside` stands at the label's right. */
 export default function Section({ title, aside, children, ...rest }) {

@@ -1,10 +1,11 @@
 import { useEffect } from "react";
-import { Platform, View } from "react-native";
+import { Platform } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useLocale } from "../../i18n/LocaleProvider";
 import { hideToast, useToast } from "../../stores/toastStore";
 import Copy from "../basics/Copy";
+import { View } from "../basics/elements";
 import Touch from "../basics/Touch";
 
 const SHOWN_MS = 5000;

@@ -1,5 +1,4 @@
-import { G, Path } from "react-native-svg";
-
+import { G, Path } from "../../../../shared/components/basics/elements";
 import Line from "./Line";
 import { FUR, FUR_DARK } from "./tones";
 

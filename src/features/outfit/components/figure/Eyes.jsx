@@ -1,5 +1,4 @@
-import { Path } from "react-native-svg";
-
+import { Path } from "../../../../shared/components/basics/elements";
 import Line from "./Line";
 import { oval } from "./oval";
 import { DARK, FUR_DARK, WHITE } from "./tones";

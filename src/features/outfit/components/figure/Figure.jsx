@@ -1,7 +1,5 @@
 import { memo } from "react";
-import { View } from "react-native";
-import Svg, { G, Path } from "react-native-svg";
-
+import { G, Path, Svg, View } from "../../../../shared/components/basics/elements";
 import { itemOf } from "../../lib/wardrobe";
 import Arms from "./Arms";
 import { CUTS } from "./cuts";

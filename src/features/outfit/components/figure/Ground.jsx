@@ -1,10 +1,10 @@
-import { Ellipse, Path } from "react-native-svg";
-
+import { Path } from "../../../../shared/components/basics/elements";
 import Line from "./Line";
+import { oval } from "./oval";
 import { WHITE } from "./tones";
 
 export default function Ground({ icy, tones }) {
-  if (!icy) return <Ellipse cx={100} cy={187} rx={56} ry={8} fill={tones.ground} />;
+  if (!icy) return <Path d={oval(100, 187, 56, 8)} fill={tones.ground} />;
 
   return (
     <>

@@ -1,5 +1,4 @@
-import { Path } from "react-native-svg";
-
+import { Path } from "../../../../shared/components/basics/elements";
 import Eyes from "./Eyes";
 import Line from "./Line";
 import { oval } from "./oval";

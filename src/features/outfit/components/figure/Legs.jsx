@@ -1,5 +1,4 @@
-import { Path } from "react-native-svg";
-
+import { Path } from "../../../../shared/components/basics/elements";
 import { FUR_DARK } from "./tones";
 
 const TAIL =

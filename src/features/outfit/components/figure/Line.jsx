@@ -1,4 +1,4 @@
-import { Path } from "react-native-svg";
+import { Path } from "../../../../shared/components/basics/elements";
 
 /** A round-ended stroke. Thick ones serve as limbs, sleeves and hems. */
 export default function Line({ d, color, width = 2.5, ...rest }) {

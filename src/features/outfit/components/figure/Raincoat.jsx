@@ -1,5 +1,4 @@
-import { Path } from "react-native-svg";
-
+import { Path } from "../../../../shared/components/basics/elements";
 import Line from "./Line";
 
 /** Long and flared, and worn open so that the garment under it still shows. */

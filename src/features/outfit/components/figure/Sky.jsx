@@ -1,5 +1,4 @@
-import { Circle, Path } from "react-native-svg";
-
+import { Circle, Path } from "../../../../shared/components/basics/elements";
 import Line from "./Line";
 import { SUN } from "./tones";
 

@@ -1,5 +1,4 @@
-import { Circle, G, Path } from "react-native-svg";
-
+import { Circle, G, Path } from "../../../../shared/components/basics/elements";
 import { SUN, SUN_DEEP, WHITE } from "./tones";
 
 /** The tube stands on the ground, as the paws may be full. */

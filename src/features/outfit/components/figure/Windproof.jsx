@@ -1,5 +1,4 @@
-import { Path } from "react-native-svg";
-
+import { Path } from "../../../../shared/components/basics/elements";
 import Line from "./Line";
 
 /** The body of a shell, blown open so that the band's own garment still shows. */

@@ -1,5 +1,4 @@
-import { Path } from "react-native-svg";
-
+import { Path } from "../../../../shared/components/basics/elements";
 import Line from "./Line";
 import { CREAM, FLEECE, FUR, WHITE } from "./tones";
 
