@@ -30,7 +30,14 @@ const Wide = ({ isAtEdge, ...rest }) => (
   </View>
 );
 
-function HourColumn({ hour, isFirst, isPeak, showsTime, showsChance, isCramped }) {
+const HourColumn = memo(function HourColumn({
+  hour,
+  isFirst,
+  isPeak,
+  showsTime,
+  showsChance,
+  isCramped,
+}) {
   const locale = useLocale();
   const { temp, degrees, percent } = locale;
   const { palette } = useTheme();
@@ -63,7 +70,7 @@ function HourColumn({ hour, isFirst, isPeak, showsTime, showsChance, isCramped }
       <Wide tone={hour.wet ? "accent" : "muted"}>{chance}</Wide>
     </View>
   );
-}
+});
 
 function ChartRow({ hours, allHours, labelEvery, width, isCramped }) {
   const peak = topOf(allHours, "tempC");
