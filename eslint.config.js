@@ -42,7 +42,7 @@ const GESTURES = {
   message: "Import it from shared/components/gestures, which loads it on demand.",
 };
 const ELEMENTS = [
-  { name: "react-native", importNames: ["Text", "View"] },
+  { name: "react-native", importNames: ["Pressable", "Text", "View"] },
   { name: "react-native-svg" },
 ].map((path) => ({ ...path, message: "Import it from shared/components/basics/elements." }));
 

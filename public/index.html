@@ -37,6 +37,15 @@
         min-width: 0;
         min-height: 0;
       }
+      .as-pressable {
+        margin: 0;
+        padding: 0;
+        background: none;
+        touch-action: manipulation;
+      }
+      .as-pressable:enabled {
+        cursor: pointer;
+      }
       .as-text {
         display: inline;
         text-align: start;

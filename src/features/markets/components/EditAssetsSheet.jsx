@@ -1,8 +1,7 @@
 import { selectionAsync } from "expo-haptics";
-import { Pressable } from "react-native";
 import { MAX_TRACKED_ASSETS } from "../../../../contract/limits";
 import Copy from "../../../shared/components/basics/Copy";
-import { View } from "../../../shared/components/basics/elements";
+import { Pressable, View } from "../../../shared/components/basics/elements";
 import Icon from "../../../shared/components/basics/Icon";
 import IconButton from "../../../shared/components/controls/IconButton";
 import Section from "../../../shared/components/layout/Section";

@@ -1,4 +1,4 @@
-import { Pressable } from "react-native";
+import { Pressable } from "./elements";
 import { raiseShield } from "./TapShield";
 
 // A switch, chip or tab stays where it is and shows its state, so a second tap on it is harmless.
@@ -20,18 +20,11 @@ export default function Touch({
     if (ACTIONS.includes(role) && !repeats) raiseShield(event);
     onPress?.(event);
   };
-  // react-native-web presses only buttons on Space, though these roles promise it too.
-  const onKeyDown = (event) => {
-    if (event.key !== " " || role === "button" || disabled) return;
-    event.preventDefault();
-    onPress();
-  };
   return (
     <Pressable
       role={role}
       disabled={disabled}
       onPress={press}
-      onKeyDown={onKeyDown}
       className={`min-h-11 min-w-11 active:opacity-60 ${disabled ? "opacity-40" : ""} ${className}`}
       {...rest}
     />

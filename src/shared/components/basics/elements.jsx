@@ -1,2 +1,2 @@
-export { Text, View } from "react-native";
+export { Pressable, Text, View } from "react-native";
 export { Circle, G, Path, Svg } from "react-native-svg";

@@ -1,20 +1,27 @@
 // A browser draws its own elements in a fraction of the time that the libraries' components take.
-import { Text as FullText, View as FullView } from "react-native";
+import { Pressable as FullPressable, Text as FullText, View as FullView } from "react-native";
 
-const IS_PLAIN = /^(children|role|aria-.*)$/;
+const IS_PLAIN = /^(children|disabled|role|aria-.*)$/;
 
-/** Most views and texts carry only classes and labels. `baseClass` is in public/index.html. */
-const plainOr = (Full, baseClass, baseProps) =>
+/** Most elements carry only classes and labels. `baseClass` is in public/index.html. */
+const plainOr = (Full, Tag, baseClass, baseProps) =>
   function Element(props) {
-    const { className = "", testID, accessible, allowFontScaling, ...rest } = props;
+    const { className = "", testID, onPress, accessible, allowFontScaling, ...rest } = props;
     if (!Object.keys(rest).every((name) => IS_PLAIN.test(name))) return <Full {...props} />;
     return (
-      <div {...baseProps} {...rest} className={`${baseClass} ${className}`} data-testid={testID} />
+      <Tag
+        {...baseProps}
+        {...rest}
+        className={`${baseClass} ${className}`}
+        data-testid={testID}
+        onClick={onPress}
+      />
     );
   };
 
-export const View = plainOr(FullView, "as-view");
-export const Text = plainOr(FullText, "as-text", { dir: "auto" });
+export const Pressable = plainOr(FullPressable, "button", "as-view as-pressable");
+export const Text = plainOr(FullText, "div", "as-text", { dir: "auto" });
+export const View = plainOr(FullView, "div", "as-view");
 
 export const Circle = "circle";
 export const G = "g";

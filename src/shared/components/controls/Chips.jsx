@@ -6,14 +6,14 @@ const LAYOUTS = {
   wrapped: { row: "flex-wrap gap-2", chip: "px-4" },
   line: { row: "gap-2", chip: "px-4" },
   // For labels that others wrote, which may be of any length.
-  names: { row: "gap-2", chip: "px-4", text: "max-w-scaled-160", lines: 1 },
+  names: { row: "gap-2", chip: "px-4", text: "max-w-scaled-160", clamp: { numberOfLines: 1 } },
   filling: { row: "flex-wrap gap-2", chip: "grow px-2" },
   round: { row: "shrink flex-wrap gap-1", chip: "px-1" },
 };
 
 /** `options` are `{value, label, spoken?}`. An array for `chosen` lets several be on at once. */
 export default function Chips({ label, options, chosen, onPress, layout = "wrapped" }) {
-  const { row, chip, text = "max-w-full", lines } = LAYOUTS[layout];
+  const { row, chip, text = "max-w-full", clamp } = LAYOUTS[layout];
   const several = Array.isArray(chosen);
   return (
     <View role={several ? "group" : "radiogroup"} aria-label={label} className={`flex-row ${row}`}>
@@ -28,12 +28,7 @@ export default function Chips({ label, options, chosen, onPress, layout = "wrapp
             onPress={() => onPress(option.value)}
             className={`max-w-full items-center justify-center rounded-chip py-1 ${chip} ${on ? "bg-accentFill" : "bg-fill"}`}
           >
-            <Copy
-              variant="label"
-              tone={on ? "onAccent" : "ink"}
-              numberOfLines={lines}
-              className={text}
-            >
+            <Copy variant="label" tone={on ? "onAccent" : "ink"} className={text} {...clamp}>
               {option.label}
             </Copy>
           </Touch>
