@@ -90,6 +90,7 @@ for (const [language, textSize] of [
     await openTab("weather");
     await dayRows(page).nth(1).click();
     await sheetAtRest(page);
+    await page.getByTestId("day-hours").getByRole("img").nth(23).waitFor();
     for (const part of ["weather-hours", "weather-days", "day-chart", "day-hours"]) {
       assert.deepEqual(await clashesIn(page.getByTestId(part)), [], part);
     }

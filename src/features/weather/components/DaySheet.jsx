@@ -1,7 +1,6 @@
 import Copy from "../../../shared/components/basics/Copy";
 import Sentence from "../../../shared/components/basics/Sentence";
 import { Sheet } from "../../../shared/components/gestures";
-import InSlices from "../../../shared/components/layout/InSlices";
 import Section from "../../../shared/components/layout/Section";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import { describeDay } from "../lib/describeWeather";
@@ -18,9 +17,7 @@ function Hours({ reading, day, DayOutfit }) {
       {DayOutfit && <DayOutfit reading={reading} day={day} />}
       {day.hours.length > 1 && <DayChart hours={day.hours} />}
       <Section title={locale.t("weather.day.hours")}>
-        <InSlices>
-          <HourTable hours={day.hours} />
-        </InSlices>
+        <HourTable hours={day.hours} />
       </Section>
     </>
   );

@@ -1,11 +1,13 @@
 import { memo } from "react";
 import Copy from "../../../shared/components/basics/Copy";
 import { View } from "../../../shared/components/basics/elements";
+import { useByFrames } from "../../../shared/hooks/useByFrames";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import { useTheme } from "../../../shared/styles/ThemeProvider";
 import { hourAmount, hourName, spokenHour } from "../lib/words";
 import ConditionIcon from "./ConditionIcon";
 
+const SCREENFUL = 8;
 const UNKNOWN = "–";
 // Large text puts one half under the other, so every figure names itself.
 const HALF = "grow basis-scaled-128 flex-row";
@@ -21,7 +23,7 @@ const Cell = ({ note, tone = "muted", className, children }) => (
   </View>
 );
 
-function HourRow({ hour }) {
+const HourRow = memo(function HourRow({ hour }) {
   const locale = useLocale();
   const { t, temp, percent, wind, speed } = locale;
   const { palette } = useTheme();
@@ -68,16 +70,15 @@ function HourRow({ hour }) {
       </View>
     </View>
   );
-}
+});
 
-function HourTable({ hours }) {
+export default function HourTable({ hours }) {
+  const drawn = useByFrames(hours, SCREENFUL);
   return (
     <View testID="day-hours">
-      {hours.map((hour) => (
+      {drawn.map((hour) => (
         <HourRow key={hour.at} hour={hour} />
       ))}
     </View>
   );
 }
-
-export default memo(HourTable);

@@ -1,4 +1,4 @@
-import { screen, within } from "@testing-library/react-native";
+import { screen, waitFor, within } from "@testing-library/react-native";
 import { PixelRatio } from "react-native";
 import { button, launch, openTab, press } from "../../../../test/renderedApp";
 
@@ -23,7 +23,8 @@ test("three days show first, the rest unfold, and each opens its hours", async (
   expect(dayRows()).toHaveLength(4);
   await press(button(/^Tomorrow, from 3° to 9°, 60% chance of rain, a few drops/));
   expect(within(screen.getByTestId("day-chart")).getByText("Feels like 5°")).toBeOnTheScreen();
-  expect(within(screen.getByTestId("day-hours")).getAllByRole("img")).toHaveLength(24);
+  const hours = within(screen.getByTestId("day-hours"));
+  await waitFor(() => expect(hours.getAllByRole("img")).toHaveLength(24));
 });
 
 test("the room for a figure grows with the system's text size", async () => {
