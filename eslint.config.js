@@ -65,8 +65,11 @@ module.exports = defineConfig([
   },
   {
     files: ["src/**/*.{js,jsx}"],
-    ignores: ["**/elements.*", "**/*.test.*"],
     rules: { "no-restricted-imports": ["error", { paths: ELEMENTS, patterns: [GESTURES] }] },
+  },
+  {
+    files: ["src/shared/components/basics/elements.*"],
+    rules: { "no-restricted-imports": ["error", { patterns: [GESTURES] }] },
   },
   {
     files: ["src/shared/components/gestures/**"],

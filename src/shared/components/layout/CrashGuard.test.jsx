@@ -1,6 +1,6 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
-import { Text } from "react-native";
 import LocaleProvider from "../../i18n/LocaleProvider";
+import { Text } from "../basics/elements";
 import CrashGuard from "./CrashGuard";
 
 test("retry removes the cause, then draws the screen again", async () => {
