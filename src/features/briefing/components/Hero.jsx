@@ -1,6 +1,6 @@
 import { memo } from "react";
 import Copy from "../../../shared/components/basics/Copy";
-import { Path, Svg, View } from "../../../shared/components/basics/elements";
+import { Line, Path, Svg, View } from "../../../shared/components/basics/elements";
 import { useLocale } from "../../../shared/i18n/LocaleProvider";
 import { useTheme } from "../../../shared/styles/ThemeProvider";
 import Figure from "../../outfit/components/figure/Figure";
@@ -11,8 +11,6 @@ import { mottoFor } from "../lib/mottoFor";
 const TAIL = 8;
 const FIGURE = 148;
 const RULE = 3;
-// Longer than the widest page, whose edge cuts it.
-const RULE_PATH = "M0 2H600";
 
 /** The day's line in a speech bubble, over the figure and the rule that it stands on. */
 function Hero({ advice, dayOfYear }) {
@@ -37,7 +35,7 @@ function Hero({ advice, dayOfYear }) {
         label={figureLabel(look, locale)}
       />
       <Svg width="100%" height={RULE} aria-hidden>
-        <Path d={RULE_PATH} stroke={palette.line} strokeDasharray="5 5" />
+        <Line x1={0} x2="100%" y1={2} y2={2} stroke={palette.line} strokeDasharray="5 5" />
       </Svg>
     </View>
   );

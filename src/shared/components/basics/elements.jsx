@@ -1,2 +1,2 @@
 export { Pressable, Text, View } from "react-native";
-export { Circle, G, Path, Svg } from "react-native-svg";
+export { Circle, G, Line, Path, Svg } from "react-native-svg";

@@ -25,5 +25,6 @@ export const View = plainOr(FullView, "div", "as-view");
 
 export const Circle = "circle";
 export const G = "g";
+export const Line = "line";
 export const Path = "path";
 export const Svg = "svg";
